@@ -1,0 +1,1 @@
+export const HAZARD_ERROR_MESSAGES: Record<string, string> = {};

@@ -1,0 +1,1 @@
+export const PERMIT_ERROR_MESSAGES: Record<string, string> = {};
