@@ -1,0 +1,28 @@
+import { formatInteger } from './numbers';
+
+/** Trims `text` and reduces each run of whitespace, non-breaking spaces included, to one space. */
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
+/** "1 axle", "1,200 jobs". */
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${formatInteger(count)} ${pluralizeNoun(count, singular, plural)}`;
+}
+
+/** "TX", "TX and NM", "width, height and length". */
+export function formatList(items: readonly string[], conjunction = 'and'): string {
+  if (items.length <= 1) {
+    return items.join('');
+  }
+  return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
+}
+
+/** Joins the parts that are present: "Pecos Basin Drilling · T-410". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
