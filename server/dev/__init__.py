@@ -1,0 +1,1 @@
+"""Development entry points, stand-ins and generators. Production never imports them."""

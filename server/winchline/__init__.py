@@ -1,0 +1,1 @@
+"""The API server and background worker of Winchline."""

@@ -1,0 +1,1 @@
+"""Company figures over a date range."""

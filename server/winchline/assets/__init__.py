@@ -1,0 +1,1 @@
+"""Trucks, trailers, floats and presets."""

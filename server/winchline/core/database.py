@@ -1,0 +1,82 @@
+"""The engine, the declarative base and the transaction of a request."""
+
+from collections.abc import AsyncIterator
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from fastapi import Depends, Request
+from sqlalchemy import DateTime, Double, Enum, MetaData, Text
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from winchline.core.push import send_queued_push_messages
+from winchline.core.settings import DatabaseSettings
+
+# Both are below the app's 15 s request timeout, so that it receives a 503 instead.
+POOL_TIMEOUT_SECONDS = 10
+CONNECT_TIMEOUT_SECONDS = 5
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+
+
+def _get_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012 - SQLAlchemy reads it once, when the class is built.
+        datetime: DateTime(timezone=True),
+        float: Double,
+        str: Text,
+        # VARCHAR instead of a PostgreSQL enum type, so that a new member needs no migration.
+        StrEnum: Enum(StrEnum, native_enum=False, length=40, values_callable=_get_enum_values),
+    }
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        settings.sqlalchemy_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        # Parameters include password hashes and positions, which must stay out of the logs.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Yield the request's session, and commit it unless the handler raises."""
+    session_factory: SessionFactory = request.app.state.session_factory
+    async with session_factory() as session:
+        yield session
+        await session.commit()
+        await send_queued_push_messages(session, request.app.state.push_sender)
+
+
+# scope="function" commits before the response is sent. With the default scope, a failed commit
+# would follow a 200, and the phone would delete photos that were never stored.
+DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]

@@ -1,0 +1,105 @@
+"""Keyset paging. A cursor holds the sort values of the last row of the previous page."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, Query
+from pydantic import Field, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, Select, literal, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
+
+from winchline.core.errors import InvalidInputError
+from winchline.core.rules import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_TEXT_LENGTH
+from winchline.core.schemas import STORABLE_TEXT, Schema, Timestamp
+
+ItemT = TypeVar("ItemT")
+
+SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
+
+_CURSOR_ADAPTER = TypeAdapter(list[str | int])
+_SORT_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
+    datetime: TypeAdapter(Timestamp),
+    int: TypeAdapter(Annotated[int, Field(ge=-(2**63), lt=2**63)]),
+    str: TypeAdapter(Annotated[str, STORABLE_TEXT]),
+    UUID: TypeAdapter(UUID),
+}
+
+
+class Page(Schema, Generic[ItemT]):
+    """Subclass it to name the page in OpenAPI: `class UserPage(Page[UserResponse])`."""
+
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class PageParams:
+    cursor: str | None = None
+    limit: int = DEFAULT_PAGE_SIZE
+
+
+@dataclass(frozen=True)
+class RowPage:
+    items: list[dict[str, Any]]
+    next_cursor: str | None
+
+
+async def get_page_params(
+    cursor: Annotated[str | None, Query(max_length=MAX_TEXT_LENGTH)] = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+) -> PageParams:
+    return PageParams(cursor=cursor, limit=limit)
+
+
+PageQuery = Annotated[PageParams, Depends(get_page_params)]
+
+
+def encode_cursor(sort_values: Sequence[object]) -> str:
+    return urlsafe_b64encode(to_json(sort_values)).decode()
+
+
+def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> tuple[object, ...]:
+    try:
+        sort_values = _CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
+        return tuple(
+            _SORT_VALUE_ADAPTERS[column.type.python_type].validate_python(value)
+            for column, value in zip(sort_columns, sort_values, strict=True)
+        )
+    except ValueError as error:
+        raise InvalidInputError(
+            "cursor is not a nextCursor of this list", fields={"cursor": "Invalid cursor"}
+        ) from error
+
+
+async def fetch_page(
+    session: AsyncSession,
+    statement: Select[*tuple[Any, ...]],
+    *,
+    sort_columns: Sequence[SortColumn],
+    page: PageParams,
+    descending: bool = False,
+) -> RowPage:
+    """Fetch one page of a column select, as dicts.
+
+    `sort_columns` must be selected by `statement`, be non-null and end with a unique column.
+    """
+    if page.cursor:
+        sort_key = tuple_(*sort_columns)
+        last_key = tuple_(*map(literal, decode_cursor(page.cursor, sort_columns)))
+        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
+    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
+    result = await session.execute(statement.order_by(*ordering).limit(page.limit + 1))
+    column_names = list(result.keys())
+    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+    items = rows[: page.limit]
+    if len(rows) <= page.limit:
+        return RowPage(items=items, next_cursor=None)
+    last_values = [items[-1][str(column.key)] for column in sort_columns]
+    return RowPage(items=items, next_cursor=encode_cursor(last_values))

@@ -1,0 +1,84 @@
+"""Media storage: photos, signatures and PDFs under keys that the server generates."""
+
+import asyncio
+import os
+import re
+from pathlib import Path
+from typing import Annotated, Protocol
+from uuid import uuid4
+
+import aiofiles
+import aiofiles.os
+from fastapi import Depends, Request
+
+from winchline.core.errors import NotFoundError, ServiceUnavailableError
+
+# A derived file, such as "<stem>.thumbnail.jpg", shares the stem of its source and its lifetime.
+_MEDIA_KEY = re.compile(r"[0-9a-f]{32}(\.[a-z]{1,16}){1,2}")
+
+
+class StorageUnavailableError(ServiceUnavailableError):
+    code = "storage_unavailable"
+
+
+class MediaStorage(Protocol):
+    async def write_file(self, key: str, content: bytes) -> None:
+        """Store the whole file durably, or raise StorageUnavailableError."""
+
+    async def read_file(self, key: str) -> bytes: ...
+
+    def get_path(self, key: str) -> Path: ...
+
+
+def generate_media_key(extension: str) -> str:
+    return f"{uuid4().hex}.{extension}"
+
+
+def _sync_directory(directory: Path) -> None:
+    # Windows cannot open a directory; NTFS journals the rename by itself.
+    if os.name != "posix":
+        return
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
+class FileMediaStorage:
+    def __init__(self, directory: Path) -> None:
+        self._directory = directory
+
+    def get_path(self, key: str) -> Path:
+        if not _MEDIA_KEY.fullmatch(key):
+            raise NotFoundError("key is not a media key")
+        return self._directory / key[:2] / key
+
+    async def write_file(self, key: str, content: bytes) -> None:
+        path = self.get_path(key)
+        temporary_path = path.with_name(generate_media_key("partial"))
+        try:
+            await aiofiles.os.makedirs(path.parent, exist_ok=True)
+            async with aiofiles.open(temporary_path, "wb") as file:
+                await file.write(content)
+                await file.flush()
+                await asyncio.to_thread(os.fsync, file.fileno())
+            await aiofiles.os.replace(temporary_path, path)
+            await asyncio.to_thread(_sync_directory, path.parent)
+        except OSError as error:
+            raise StorageUnavailableError(f"cannot write key={key}: {error.strerror}") from error
+
+    async def read_file(self, key: str) -> bytes:
+        try:
+            async with aiofiles.open(self.get_path(key), "rb") as file:
+                return await file.read()
+        except OSError as error:
+            raise StorageUnavailableError(f"cannot read key={key}: {error.strerror}") from error
+
+
+async def get_media_storage(request: Request) -> MediaStorage:
+    media_storage: MediaStorage = request.app.state.media_storage
+    return media_storage
+
+
+Storage = Annotated[MediaStorage, Depends(get_media_storage)]

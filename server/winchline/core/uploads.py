@@ -1,0 +1,65 @@
+"""Multipart bodies, parsed inside the handler.
+
+FastAPI reads the whole body of a route with an UploadFile parameter before authentication runs.
+"""
+
+from collections.abc import AsyncIterator, Mapping, Sequence
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from typing import Any
+
+from fastapi import Request
+from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.datastructures import FormData, UploadFile
+
+from winchline.core.errors import InvalidInputError, PayloadTooLargeError
+
+FILE_SCHEMA = {"type": "string", "format": "binary"}
+
+
+@dataclass(frozen=True)
+class UploadedFile:
+    filename: str
+    content: bytes
+
+
+def describe_multipart_body(
+    properties: Mapping[str, object], *, required: Sequence[str]
+) -> dict[str, Any]:
+    """Return the `openapi_extra` of a route that calls open_form."""
+    schema = {"type": "object", "properties": properties, "required": required}
+    return {
+        "requestBody": {"required": True, "content": {"multipart/form-data": {"schema": schema}}}
+    }
+
+
+SINGLE_FILE_BODY = describe_multipart_body({"file": FILE_SCHEMA}, required=["file"])
+
+
+@asynccontextmanager
+async def open_form(
+    request: Request, session: AsyncSession, *, max_files: int
+) -> AsyncIterator[FormData]:
+    """Parse the form. Call it before any write, because it resets the session.
+
+    The reset returns the connection to the pool: a body can take minutes on a weak signal.
+    """
+    await session.reset()
+    async with request.form(max_files=max_files) as form:
+        yield form
+
+
+async def read_form_file(part: object, *, field: str, max_bytes: int) -> UploadedFile:
+    if not isinstance(part, UploadFile):
+        raise InvalidInputError(f"{field} is not a file part", fields={field: "Expected a file"})
+    if part.size is not None and part.size > max_bytes:
+        raise PayloadTooLargeError(f"{field} has {part.size} bytes; expected at most {max_bytes}")
+    return UploadedFile(filename=part.filename or "", content=await part.read())
+
+
+async def read_single_file(
+    request: Request, session: AsyncSession, *, max_bytes: int
+) -> UploadedFile:
+    """Read the body that SINGLE_FILE_BODY describes."""
+    async with open_form(request, session, max_files=1) as form:
+        return await read_form_file(form.get("file"), field="file", max_bytes=max_bytes)

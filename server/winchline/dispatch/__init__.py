@@ -1,0 +1,1 @@
+"""The job workflow, the Board and job detail."""

@@ -1,0 +1,1 @@
+"""Ticket PDFs and CSV files."""

@@ -1,0 +1,96 @@
+"""The API server: `uvicorn winchline.main:create_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from winchline.accounts.router import router as accounts_router
+from winchline.analytics.router import router as analytics_router
+from winchline.assets.router import router as assets_router
+from winchline.core.clock import Clock, SystemClock
+from winchline.core.database import create_database_engine, create_session_factory
+from winchline.core.error_handlers import ERROR_RESPONSES, add_error_handlers
+from winchline.core.health import router as health_router
+from winchline.core.push import PushSender
+from winchline.core.rules import MAX_JSON_BODY_BYTES
+from winchline.core.settings import Settings
+from winchline.core.storage import FileMediaStorage, MediaStorage
+from winchline.dispatch.router import router as dispatch_router
+from winchline.exports.router import router as exports_router
+from winchline.hazards.router import router as hazards_router
+from winchline.jobs.router import router as jobs_router
+from winchline.media.router import router as media_router
+from winchline.notifications.router import router as notifications_router
+from winchline.permits.router import router as permits_router
+from winchline.realtime.push_sender import WebSocketPushSender
+from winchline.realtime.router import router as realtime_router
+from winchline.safety.router import router as safety_router
+from winchline.tracking.router import router as tracking_router
+from winchline.user_management.router import router as user_management_router
+from winchline.waybills.router import router as waybills_router
+
+ROUTERS = (
+    health_router,
+    accounts_router,
+    analytics_router,
+    assets_router,
+    dispatch_router,
+    exports_router,
+    hazards_router,
+    jobs_router,
+    media_router,
+    notifications_router,
+    permits_router,
+    realtime_router,
+    safety_router,
+    tracking_router,
+    user_management_router,
+    waybills_router,
+)
+
+
+def _get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+def create_app(
+    settings: Settings | None = None,
+    *,
+    clock: Clock | None = None,
+    push_sender: PushSender | None = None,
+    media_storage: MediaStorage | None = None,
+) -> FastAPI:
+    """Build the app. An omitted dependency gets its production implementation."""
+    settings = settings or Settings()
+    engine = create_database_engine(settings)
+    session_factory = create_session_factory(engine)
+    websocket_push_sender = WebSocketPushSender(session_factory)
+
+    @asynccontextmanager
+    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await websocket_push_sender.flush()
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Winchline",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=_get_operation_id,
+        max_body_size=MAX_JSON_BODY_BYTES,
+    )
+    app.state.settings = settings
+    app.state.engine = engine
+    app.state.session_factory = session_factory
+    app.state.clock = clock or SystemClock()
+    app.state.push_sender = push_sender or websocket_push_sender
+    app.state.media_storage = media_storage or FileMediaStorage(settings.media_directory)
+
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

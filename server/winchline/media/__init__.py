@@ -1,0 +1,1 @@
+"""Authorized access to stored files."""

@@ -1,0 +1,55 @@
+from collections.abc import Collection
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, func, insert, literal, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from winchline.core.push import PushMessage, queue_push_messages
+from winchline.notifications.models import Notification, NotificationType
+
+# Even at 6 bytes for each escaped character, both fit the 8,000 bytes of a NOTIFY payload.
+MAX_TITLE_LENGTH = 200
+MAX_BODY_LENGTH = 1_000
+
+
+def _truncate_text(text: str, max_length: int) -> str:
+    return text if len(text) <= max_length else f"{text[: max_length - 1]}…"
+
+
+async def create_notifications(
+    session: AsyncSession,
+    *,
+    user_ids: Collection[UUID],
+    notification_type: NotificationType,
+    title: str,
+    body: str,
+    deep_link: str,
+    now: datetime,
+) -> None:
+    """Add an Inbox entry for each user with one statement, and push it after the commit."""
+    if not user_ids:
+        return
+    title = _truncate_text(title, MAX_TITLE_LENGTH)
+    body = _truncate_text(body, MAX_BODY_LENGTH)
+    rows = select(
+        func.gen_random_uuid().label("id"),
+        func.unnest(literal(list(set(user_ids)), ARRAY(Uuid))).label("user_id"),
+        literal(notification_type.value).label("type"),
+        literal(title).label("title"),
+        literal(body).label("body"),
+        literal(deep_link).label("deep_link"),
+        literal(now).label("created_at"),
+    )
+    inserted_rows = await session.execute(
+        insert(Notification)
+        .from_select(rows.selected_columns.keys(), rows)
+        .returning(Notification.id, Notification.user_id)
+    )
+    queue_push_messages(
+        session,
+        (
+            PushMessage(user_id, title, body, deep_link, notification_id)
+            for notification_id, user_id in inserted_rows
+        ),
+    )

@@ -1,0 +1,1 @@
+"""Waybill photos and signatures."""
