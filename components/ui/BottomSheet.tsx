@@ -1,0 +1,109 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Notice } from './Notice';
+
+export interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  error?: string;
+  onClose: () => void;
+}
+
+interface BottomSheetProps extends SheetProps {
+  /** A row of `ActionButton`s, pinned under the scrolling content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/**
+ * Renders in the `OverlayHost`, not in a native modal: iOS drops a modal, picker or share sheet
+ * that is presented while another modal is closing, and one sheet often leads to the next.
+ */
+export function BottomSheet({ isVisible, ...contentProps }: BottomSheetProps): ReactElement {
+  return (
+    <Portal>
+      <Modal
+        visible={isVisible}
+        onDismiss={contentProps.onClose}
+        overlayAccessibilityLabel="Hide sheet"
+        style={styles.modal}
+      >
+        <SheetContent {...contentProps} />
+      </Modal>
+    </Portal>
+  );
+}
+
+function SheetContent({
+  title,
+  message,
+  error,
+  onClose,
+  footer,
+  children,
+}: Omit<BottomSheetProps, 'isVisible'>): ReactElement {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      style={[
+        styles.sheet,
+        {
+          maxHeight: frame.height - insets.top - spacing.xl,
+          paddingBottom: Math.max(insets.bottom, keyboardHeight),
+          backgroundColor: colors.card,
+        },
+      ]}
+    >
+      <View style={styles.header}>
+        <AppText role="heading" variant="section" numberOfLines={3} style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.section}
+      >
+        {message ? <AppText color="muted">{message}</AppText> : null}
+        {children}
+      </ScrollView>
+      {error ? (
+        <View style={styles.section}>
+          <Notice tone="danger" message={error} />
+        </View>
+      ) : null}
+      {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  section: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: spacing.md },
+  footer: { flexDirection: 'row', paddingTop: spacing.xs },
+});

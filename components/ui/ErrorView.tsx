@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { isConnectionError } from '../../services/api/apiError';
+import { getErrorMessage } from '../../services/api/getErrorMessage';
+import { EmptyView } from './EmptyView';
+import { OfflineView } from './OfflineView';
+
+interface ErrorViewProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorView({ error, onRetry }: ErrorViewProps): ReactElement {
+  if (isConnectionError(error)) {
+    return <OfflineView onRetry={onRetry} />;
+  }
+  return (
+    <EmptyView
+      icon="alert-circle-outline"
+      tone="danger"
+      title="This didn’t load"
+      message={getErrorMessage(error)}
+      action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}

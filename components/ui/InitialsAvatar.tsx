@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { AppText } from './AppText';
+
+interface InitialsAvatarProps {
+  name: string;
+  size?: number;
+}
+
+function getInitials(name: string): string {
+  const [firstInitial = '', ...otherInitials] = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0]);
+  return (firstInitial + (otherInitials.at(-1) ?? '')).toUpperCase();
+}
+
+export function InitialsAvatar({ name, size = 40 }: InitialsAvatarProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors.primaryTint }]}
+    >
+      <AppText
+        variant="section"
+        color="primaryText"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+      >
+        {getInitials(name)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastData } from 'react-native-toast-message';
+
+import { floatingShadow, radii, sizes, spacing, type Tone } from '../../constants/theme';
+import { Notice } from './Notice';
+
+function renderToast(tone: Tone, { text1, text2 }: ToastData): ReactElement | null {
+  return text1 ? (
+    <View style={styles.toast}>
+      <Notice tone={tone} title={text1} message={text2} />
+    </View>
+  ) : null;
+}
+
+const toastConfig: ToastConfig = {
+  success: (data) => renderToast('success', data),
+  error: (data) => renderToast('danger', data),
+};
+
+/** Draws sheets above `children`, and toasts above both. Sheets see only the providers above it. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <Portal.Host>{children}</Portal.Host>
+      <View style={styles.toastLayer}>
+        <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The side margins leave the header's back button and last action uncovered.
+  toastLayer: {
+    ...StyleSheet.absoluteFill,
+    marginHorizontal: sizes.touchTarget,
+    pointerEvents: 'box-none',
+  },
+  toast: { alignSelf: 'stretch', borderRadius: radii.card, boxShadow: floatingShadow },
+});
