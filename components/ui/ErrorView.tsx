@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { isConnectionError } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/getErrorMessage';
+import { EmptyDrawing } from '../drawings/EmptyDrawing';
 import { EmptyView } from './EmptyView';
 import { OfflineView } from './OfflineView';
 
@@ -16,8 +17,7 @@ export function ErrorView({ error, onRetry }: ErrorViewProps): ReactElement {
   }
   return (
     <EmptyView
-      icon="alert-circle-outline"
-      tone="danger"
+      drawing={<EmptyDrawing name="error" />}
       title="This didn’t load"
       message={getErrorMessage(error)}
       action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}

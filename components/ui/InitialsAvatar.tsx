@@ -3,19 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { getInitials } from '../../utils/names';
 import { AppText } from './AppText';
 
 interface InitialsAvatarProps {
   name: string;
   size?: number;
-}
-
-function getInitials(name: string): string {
-  const [firstInitial = '', ...otherInitials] = name
-    .trim()
-    .split(/\s+/)
-    .map((word) => Array.from(word)[0]);
-  return (firstInitial + (otherInitials.at(-1) ?? '')).toUpperCase();
 }
 
 export function InitialsAvatar({ name, size = 40 }: InitialsAvatarProps): ReactElement {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { EmptyDrawing } from '../drawings/EmptyDrawing';
 import { EmptyView, type EmptyViewProps } from './EmptyView';
 
 interface PermissionViewProps extends Omit<EmptyViewProps, 'action'> {
@@ -13,7 +14,7 @@ export function PermissionView({
 }: PermissionViewProps): ReactElement {
   return (
     <EmptyView
-      icon="lock-closed-outline"
+      drawing={<EmptyDrawing name="permission" />}
       {...viewProps}
       action={{ label: 'Open Settings', icon: 'settings-outline', onPress: onOpenSettings }}
     />

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import type { DimensionValue } from 'react-native';
-import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { radii } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { from: { opacity: 0.9 }, to: { opacity: 0.45 } },
   animationDuration: '900ms',
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} as const;
 
 interface SkeletonBlockProps {
   width?: DimensionValue;
