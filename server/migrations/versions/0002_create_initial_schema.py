@@ -90,6 +90,41 @@ def upgrade() -> None:
         op.f("ix_users_company_id_name_id"), "users", ["company_id", "name", "id"], unique=False
     )
     op.create_table(
+        "hazard_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "hazard", "closure", "accident", name="hazardkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cleared_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "driver_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_hazard_alerts_company_id_driver_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hazard_alerts")),
+        sa.UniqueConstraint(
+            "driver_id", "client_id", name=op.f("uq_hazard_alerts_driver_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_hazard_alerts_company_id_created_at_id"),
+        "hazard_alerts",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -173,6 +208,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_hazard_alerts_company_id_created_at_id"), table_name="hazard_alerts")
+    op.drop_table("hazard_alerts")
     op.drop_index(op.f("ix_users_company_id_name_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("blanket_permits")

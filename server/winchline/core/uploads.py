@@ -6,15 +6,22 @@ FastAPI reads the whole body of a route with an UploadFile parameter before auth
 from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, TypeVar, get_origin
 
 from fastapi import Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.openapi.constants import REF_TEMPLATE
+from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import FormData, UploadFile
+from starlette.requests import ClientDisconnect
 
 from winchline.core.errors import InvalidInputError, PayloadTooLargeError
+from winchline.core.schemas import Schema
 
 FILE_SCHEMA = {"type": "string", "format": "binary"}
+
+FieldsT = TypeVar("FieldsT", bound=Schema)
 
 
 @dataclass(frozen=True)
@@ -33,6 +40,12 @@ def describe_multipart_body(
     }
 
 
+def describe_form(fields: type[Schema], files: Mapping[str, object]) -> dict[str, Any]:
+    """Return the `openapi_extra` of a route that also calls parse_form_fields."""
+    schema = fields.model_json_schema(ref_template=REF_TEMPLATE)
+    return describe_multipart_body({**schema["properties"], **files}, required=schema["required"])
+
+
 SINGLE_FILE_BODY = describe_multipart_body({"file": FILE_SCHEMA}, required=["file"])
 
 
@@ -45,8 +58,26 @@ async def open_form(
     The reset returns the connection to the pool: a body can take minutes on a weak signal.
     """
     await session.reset()
-    async with request.form(max_files=max_files) as form:
-        yield form
+    try:
+        async with request.form(max_files=max_files) as form:
+            yield form
+    except ClientDisconnect as error:
+        # Routine on a lease road, so it is not logged as a server error.
+        raise InvalidInputError("connection closed before the end of the body") from error
+
+
+def parse_form_fields(form: FormData, fields: type[FieldsT]) -> FieldsT:
+    """Validate the text parts. A list field is a repeated part."""
+    values: dict[str, object] = {}
+    for field in fields.model_fields.values():
+        name = str(field.alias)
+        if name in form:
+            is_list = get_origin(field.annotation) is list
+            values[name] = form.getlist(name) if is_list else form[name]
+    try:
+        return fields.model_validate(values)
+    except ValidationError as error:
+        raise RequestValidationError(error.errors()) from error
 
 
 async def read_form_file(part: object, *, field: str, max_bytes: int) -> UploadedFile:

@@ -1,0 +1,31 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKeyConstraint, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped
+
+from winchline.core.database import Base, UuidPrimaryKey
+from winchline.hazards.rules import HazardKind
+
+
+class HazardAlert(Base):
+    __tablename__ = "hazard_alerts"
+    __table_args__ = (
+        ForeignKeyConstraint(["company_id", "driver_id"], ["users.company_id", "users.id"]),
+        UniqueConstraint("driver_id", "client_id"),
+        Index(None, "company_id", "created_at", "id"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    company_id: Mapped[UUID]
+    driver_id: Mapped[UUID]
+    client_id: Mapped[UUID]
+    kind: Mapped[HazardKind]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    note: Mapped[str | None]
+    # The time of the tap by the server's clock, which precedes the upload of a queued alert.
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+    # A cleared alert keeps its row until it expires, so that a late retry cannot post it again.
+    cleared_at: Mapped[datetime | None]
