@@ -2,6 +2,9 @@ import type { Coordinates } from '../../utils/coordinates';
 import type { DevicePermission } from './permission';
 import type { Unsubscribe } from './subscription';
 
+/** In the background, the app keeps running until the returned promise settles. */
+export type TrackingHandler = (position: Coordinates) => Promise<void>;
+
 export interface LocationProvider {
   permission: DevicePermission;
   /**
@@ -17,6 +20,5 @@ export interface LocationProvider {
    */
   startTracking(): Promise<void>;
   stopTracking(): Promise<void>;
-  /** In the background, the app keeps running until the listener's promise settles. */
-  onTrackedPosition(listener: (position: Coordinates) => Promise<void>): Unsubscribe;
+  setTrackingHandler(handler: TrackingHandler): void;
 }

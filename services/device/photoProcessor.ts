@@ -8,3 +8,17 @@ export interface PhotoProcessor {
    */
   storeAsJpeg(sourceUri: string, name: string): Promise<void>;
 }
+
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
+/** Returns the size at which an image is stored. A small image is never enlarged. */
+export function getStoredPhotoSize({ width, height }: ImageSize): ImageSize {
+  const scale = Math.min(1, PHOTO_MAX_EDGE_PX / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
