@@ -144,5 +144,5 @@ async def clear_hazard(
     await _publish_hazard(session, hazard)
 
 
-async def purge_expired_hazards(session: AsyncSession, now: datetime) -> None:
+async def purge_expired_hazards(session: AsyncSession, *, now: datetime) -> None:
     await session.execute(delete(HazardAlert).where(HazardAlert.expires_at <= now))

@@ -1,0 +1,1 @@
+"""The sample company's photos, signatures and PDFs, drawn in code."""
