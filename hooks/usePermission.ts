@@ -1,7 +1,8 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import type { DevicePermission, PermissionStatus } from '../services/device/permission';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useServices } from './useServices';
 
 export interface PermissionState {
   /** Null until the first check has finished. */
@@ -11,14 +12,16 @@ export interface PermissionState {
 
 /** Checks again whenever the screen is returned to, since the user may have been in Settings. */
 export function usePermission(permission: DevicePermission): PermissionState {
-  const isScreenActive = useIsScreenActive();
+  const { appState } = useServices().device;
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
-  useEffect(() => {
-    if (isScreenActive) {
-      void permission.getStatus().then(setStatus);
-    }
-  }, [permission, isScreenActive]);
+  useFocusEffect(
+    useCallback(() => {
+      const checkStatus = (): void => void permission.getStatus().then(setStatus);
+      checkStatus();
+      return appState.subscribe(checkStatus);
+    }, [appState, permission]),
+  );
 
   const request = useCallback(async () => {
     const requestedStatus = await permission.request();

@@ -1,0 +1,34 @@
+import { Asset } from 'expo-asset';
+import { useSyncExternalStore, type ReactElement } from 'react';
+
+import { visibleBanner } from './systemBanner';
+
+const ICON_URI = Asset.fromModule(require('../../assets/icon.png')).uri;
+
+/** What the phone draws over the app: its status bar, home indicator and banners. */
+export function SystemOverlay(): ReactElement {
+  const banner = useSyncExternalStore(visibleBanner.subscribe, visibleBanner.get);
+
+  function handleBannerPress(): void {
+    visibleBanner.set(null);
+    banner?.onPress?.();
+  }
+
+  return (
+    <div className="system-overlay">
+      <div className="system-bars" aria-hidden />
+      {banner !== null && (
+        // The text is drawn by CSS, so that a test's search for the app's own text cannot match it.
+        <button
+          className="system-banner"
+          aria-label="System banner"
+          data-title={banner.title}
+          data-body={banner.body}
+          onClick={handleBannerPress}
+        >
+          <img src={ICON_URI} alt="" />
+        </button>
+      )}
+    </div>
+  );
+}
