@@ -1,0 +1,61 @@
+import Constants from 'expo-constants';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
+
+import type { MapProvider, MapViewProps } from '../map';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+function NativeMapView({ region, markers, isDark }: MapViewProps): ReactElement {
+  const mapRef = useRef<MapView>(null);
+  const [isMapReady, setIsMapReady] = useState(false);
+  const { lat, lng, latSpan, lngSpan } = region;
+  const nativeRegion = useMemo(
+    () => ({ latitude: lat, longitude: lng, latitudeDelta: latSpan, longitudeDelta: lngSpan }),
+    [lat, lng, latSpan, lngSpan],
+  );
+
+  useEffect(() => {
+    if (isMapReady) {
+      mapRef.current?.animateToRegion(nativeRegion);
+    }
+  }, [isMapReady, nativeRegion]);
+
+  const userInterfaceStyle = isDark ? 'dark' : 'light';
+  return (
+    <MapView
+      // Android reads `userInterfaceStyle` only when it creates the map.
+      key={userInterfaceStyle}
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={nativeRegion}
+      userInterfaceStyle={userInterfaceStyle}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsMapReady(true)}
+    >
+      {markers.map(({ id, position, accessibilityLabel, content, onPress }, index) => (
+        <Marker
+          key={id}
+          coordinate={{ latitude: position.lat, longitude: position.lng }}
+          anchor={CENTER_ANCHOR}
+          zIndex={index}
+          accessibilityLabel={accessibilityLabel}
+          onPress={onPress}
+        >
+          {content}
+        </Marker>
+      ))}
+    </MapView>
+  );
+}
+
+export function createNativeMap(): MapProvider {
+  return {
+    isAvailable: Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapsKey === true,
+    View: NativeMapView,
+  };
+}
