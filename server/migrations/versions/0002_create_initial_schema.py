@@ -33,6 +33,39 @@ def upgrade() -> None:
         op.f("ix_mail_outbox_next_attempt_at"), "mail_outbox", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "assets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum("truck", "trailer", "float", name="assettype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("unit_number", sa.Text(), nullable=False),
+        sa.Column("length_ft", sa.Double(), nullable=False),
+        sa.Column("width_ft", sa.Double(), nullable=False),
+        sa.Column("height_ft", sa.Double(), nullable=False),
+        sa.Column("axles", sa.Integer(), nullable=False),
+        sa.Column("empty_weight_lb", sa.Integer(), nullable=False),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
+        sa.Column("out_of_service_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("out_of_service_reason", sa.Text(), nullable=True),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_assets_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
+        sa.UniqueConstraint("company_id", "client_id", name=op.f("uq_assets_company_id_client_id")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_assets_company_id_id")),
+    )
+    op.create_index(
+        "uq_assets_unit_number",
+        "assets",
+        ["company_id", sa.literal_column("lower(unit_number)")],
+        unique=True,
+    )
+    op.create_table(
         "blanket_permits",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -51,6 +84,15 @@ def upgrade() -> None:
             ["company_id"], ["companies.id"], name=op.f("fk_blanket_permits_company_id")
         ),
         sa.PrimaryKeyConstraint("company_id", "state", name=op.f("pk_blanket_permits")),
+    )
+    op.create_table(
+        "ticket_counters",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("next_ticket_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_ticket_counters_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", name=op.f("pk_ticket_counters")),
     )
     op.create_table(
         "users",
@@ -125,6 +167,145 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("ticket_number", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("customer", sa.Text(), nullable=False),
+        sa.Column("po_number", sa.Text(), nullable=True),
+        sa.Column("pickup", sa.Text(), nullable=False),
+        sa.Column("pickup_lat", sa.Double(), nullable=True),
+        sa.Column("pickup_lng", sa.Double(), nullable=True),
+        sa.Column("dropoff", sa.Text(), nullable=False),
+        sa.Column("route_states", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("rate", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("load_desc", sa.Text(), nullable=False),
+        sa.Column("load_length_ft", sa.Double(), nullable=False),
+        sa.Column("load_width_ft", sa.Double(), nullable=False),
+        sa.Column("load_height_ft", sa.Double(), nullable=False),
+        sa.Column("load_weight_lb", sa.Integer(), nullable=False),
+        sa.Column("is_flagged_oversize", sa.Boolean(), nullable=False),
+        sa.Column("oversize", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "assigned",
+                "in_progress",
+                "awaiting_approval",
+                "approved",
+                "rejected",
+                "cancelled",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("first_viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unseen_email_queued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_asset_conflict", sa.Boolean(), nullable=False),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("return_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "CAST(ticket_number AS TEXT) || ' ' || coalesce(customer, '') || ' ' || coalesce(pickup, '') || ' ' || coalesce(dropoff, '') || ' ' || coalesce(load_desc, '') || ' ' || coalesce(po_number, '')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("truck_id", sa.Uuid(), nullable=True),
+        sa.Column("trailer_id", sa.Uuid(), nullable=True),
+        sa.Column("measured_length_ft", sa.Double(), nullable=True),
+        sa.Column("measured_width_ft", sa.Double(), nullable=True),
+        sa.Column("measured_height_ft", sa.Double(), nullable=True),
+        sa.Column("measured_weight_lb", sa.Integer(), nullable=True),
+        sa.Column("measured_axles", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "driver_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_jobs_company_id_driver_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "trailer_id"],
+            ["assets.company_id", "assets.id"],
+            name=op.f("fk_jobs_company_id_trailer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "truck_id"],
+            ["assets.company_id", "assets.id"],
+            name=op.f("fk_jobs_company_id_truck_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_jobs_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+        sa.UniqueConstraint("company_id", "client_id", name=op.f("uq_jobs_company_id_client_id")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_jobs_company_id_id")),
+        sa.UniqueConstraint(
+            "company_id", "ticket_number", name=op.f("uq_jobs_company_id_ticket_number")
+        ),
+    )
+    op.create_index(
+        op.f("ix_jobs_company_id_scheduled_at_ticket_number"),
+        "jobs",
+        ["company_id", "scheduled_at", "ticket_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_jobs_company_id_status_scheduled_at_ticket_number"),
+        "jobs",
+        ["company_id", "status", "scheduled_at", "ticket_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_jobs_driver_id_scheduled_at_ticket_number"),
+        "jobs",
+        ["driver_id", "scheduled_at", "ticket_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_jobs_search_text"),
+        "jobs",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_jobs_unfinished",
+        "jobs",
+        ["company_id", "scheduled_at", "ticket_number"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        "ix_jobs_unfinished_by_driver",
+        "jobs",
+        ["driver_id"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        "ix_jobs_unseen",
+        "jobs",
+        ["assigned_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status = 'assigned' AND first_viewed_at IS NULL AND unseen_email_queued_at IS NULL"
+        ),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -179,6 +360,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_password_reset_codes")),
     )
     op.create_table(
+        "presets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("truck_id", sa.Uuid(), nullable=False),
+        sa.Column("trailer_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "driver_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_presets_company_id_driver_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "trailer_id"],
+            ["assets.company_id", "assets.id"],
+            name=op.f("fk_presets_company_id_trailer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "truck_id"],
+            ["assets.company_id", "assets.id"],
+            name=op.f("fk_presets_company_id_truck_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_presets")),
+        sa.UniqueConstraint("driver_id", "client_id", name=op.f("uq_presets_driver_id_client_id")),
+    )
+    op.create_table(
         "refresh_tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -192,12 +400,229 @@ def upgrade() -> None:
         op.f("ix_refresh_tokens_family_id"), "refresh_tokens", ["family_id"], unique=False
     )
     op.create_index(op.f("ix_refresh_tokens_user_id"), "refresh_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "asset_assignments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "asset_id"],
+            ["assets.company_id", "assets.id"],
+            name=op.f("fk_asset_assignments_company_id_asset_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "driver_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_asset_assignments_company_id_driver_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "job_id"],
+            ["jobs.company_id", "jobs.id"],
+            name=op.f("fk_asset_assignments_company_id_job_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_asset_assignments")),
+    )
+    op.create_index(
+        op.f("ix_asset_assignments_asset_id_start_at_sequence_number"),
+        "asset_assignments",
+        ["asset_id", "start_at", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_asset_assignments_open",
+        "asset_assignments",
+        ["asset_id"],
+        unique=True,
+        postgresql_where=sa.text("end_at IS NULL"),
+    )
+    op.create_table(
+        "job_acceptances",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("truck_id", sa.Uuid(), nullable=True),
+        sa.Column("trailer_id", sa.Uuid(), nullable=True),
+        sa.Column("measured_length_ft", sa.Double(), nullable=True),
+        sa.Column("measured_width_ft", sa.Double(), nullable=True),
+        sa.Column("measured_height_ft", sa.Double(), nullable=True),
+        sa.Column("measured_weight_lb", sa.Integer(), nullable=True),
+        sa.Column("measured_axles", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "driver_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_job_acceptances_company_id_driver_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "job_id"],
+            ["jobs.company_id", "jobs.id"],
+            name=op.f("fk_job_acceptances_company_id_job_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "trailer_id"],
+            ["assets.company_id", "assets.id"],
+            name=op.f("fk_job_acceptances_company_id_trailer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "truck_id"],
+            ["assets.company_id", "assets.id"],
+            name=op.f("fk_job_acceptances_company_id_truck_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "job_id", "driver_id", "client_id", name=op.f("pk_job_acceptances")
+        ),
+    )
+    op.create_table(
+        "permits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("TX", "NM", "other", name="routestate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("blanket", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "submitted",
+                "approved",
+                "issued",
+                "delivered",
+                "blocked",
+                name="permitstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("blocked_reason", sa.Text(), nullable=True),
+        sa.Column("pdf_key", sa.Text(), nullable=True),
+        sa.Column("max_length_ft", sa.Double(), nullable=True),
+        sa.Column("max_width_ft", sa.Double(), nullable=True),
+        sa.Column("max_height_ft", sa.Double(), nullable=True),
+        sa.Column("max_weight_lb", sa.Integer(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "job_id"],
+            ["jobs.company_id", "jobs.id"],
+            name=op.f("fk_permits_company_id_job_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_permits")),
+        sa.UniqueConstraint("job_id", "state", name=op.f("uq_permits_job_id_state")),
+    )
+    op.create_index(op.f("ix_permits_pdf_key"), "permits", ["pdf_key"], unique=False)
+    op.create_table(
+        "timeline_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "created",
+                "edited",
+                "assigned",
+                "unassigned",
+                "declined",
+                "accepted",
+                "oversize_acknowledged",
+                "asset_conflict",
+                "asset_released",
+                "signed",
+                "approved",
+                "returned",
+                "rejected",
+                "cancelled",
+                "permit_added",
+                "permit_status_changed",
+                "permit_edited",
+                "permit_deleted",
+                name="timelineaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("unit_number", sa.Text(), nullable=True),
+        sa.Column(
+            "permit_state",
+            sa.Enum("TX", "NM", "other", name="routestate", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "permit_status",
+            sa.Enum(
+                "pending",
+                "submitted",
+                "approved",
+                "issued",
+                "delivered",
+                "blocked",
+                name="permitstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "author_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_timeline_entries_company_id_author_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "driver_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_timeline_entries_company_id_driver_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "job_id"],
+            ["jobs.company_id", "jobs.id"],
+            name=op.f("fk_timeline_entries_company_id_job_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_timeline_entries")),
+    )
+    op.create_index(
+        op.f("ix_timeline_entries_job_id_sequence_number"),
+        "timeline_entries",
+        ["job_id", "sequence_number"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_timeline_entries_job_id_sequence_number"), table_name="timeline_entries")
+    op.drop_table("timeline_entries")
+    op.drop_index(op.f("ix_permits_pdf_key"), table_name="permits")
+    op.drop_table("permits")
+    op.drop_table("job_acceptances")
+    op.drop_index(
+        "uq_asset_assignments_open",
+        table_name="asset_assignments",
+        postgresql_where=sa.text("end_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_asset_assignments_asset_id_start_at_sequence_number"),
+        table_name="asset_assignments",
+    )
+    op.drop_table("asset_assignments")
     op.drop_index(op.f("ix_refresh_tokens_user_id"), table_name="refresh_tokens")
     op.drop_index(op.f("ix_refresh_tokens_family_id"), table_name="refresh_tokens")
     op.drop_table("refresh_tokens")
+    op.drop_table("presets")
     op.drop_table("password_reset_codes")
     op.drop_index(
         op.f("ix_notifications_user_id_created_at_sequence_number"), table_name="notifications"
@@ -208,11 +633,39 @@ def downgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.drop_table("notifications")
+    op.drop_index(
+        "ix_jobs_unseen",
+        table_name="jobs",
+        postgresql_where=sa.text(
+            "status = 'assigned' AND first_viewed_at IS NULL AND unseen_email_queued_at IS NULL"
+        ),
+    )
+    op.drop_index(
+        "ix_jobs_unfinished_by_driver",
+        table_name="jobs",
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_jobs_unfinished", table_name="jobs", postgresql_where=sa.text("closed_at IS NULL")
+    )
+    op.drop_index(
+        op.f("ix_jobs_search_text"),
+        table_name="jobs",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_jobs_driver_id_scheduled_at_ticket_number"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_company_id_status_scheduled_at_ticket_number"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_company_id_scheduled_at_ticket_number"), table_name="jobs")
+    op.drop_table("jobs")
     op.drop_index(op.f("ix_hazard_alerts_company_id_created_at_id"), table_name="hazard_alerts")
     op.drop_table("hazard_alerts")
     op.drop_index(op.f("ix_users_company_id_name_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("ticket_counters")
     op.drop_table("blanket_permits")
+    op.drop_index("uq_assets_unit_number", table_name="assets")
+    op.drop_table("assets")
     op.drop_index(op.f("ix_mail_outbox_next_attempt_at"), table_name="mail_outbox")
     op.drop_table("mail_outbox")
     op.drop_table("companies")
