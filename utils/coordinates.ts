@@ -36,6 +36,11 @@ function getCompassDirection(origin: Coordinates, target: Coordinates): string |
   return COMPASS_DIRECTIONS.at(Math.round(turnFraction * COMPASS_DIRECTIONS.length));
 }
 
+/** Returns "31.7815, -103.3460", which is exact to about 35 ft. */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+}
+
 /** Returns where `target` lies as seen from `origin`: "2.4 mi NE", "38 mi W" or "Right here". */
 export function formatRelativePosition(origin: Coordinates, target: Coordinates): string {
   const distanceMiles = getDistanceMiles(origin, target);

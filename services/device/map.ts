@@ -12,7 +12,7 @@ export interface MapMarker {
 }
 
 export interface MapViewProps {
-  /** The map moves here whenever these values change; in between, the user can pan and zoom. */
+  /** The map moves here whenever this is a new object; in between, the user can pan and zoom. */
   region: MapRegion;
   /** Later markers are drawn over earlier ones. */
   markers: MapMarker[];

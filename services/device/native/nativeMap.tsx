@@ -1,26 +1,26 @@
 import Constants from 'expo-constants';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { Marker } from 'react-native-maps';
+import MapView, { Marker, type Region } from 'react-native-maps';
 
+import type { MapRegion } from '../../../utils/coordinates';
 import type { MapProvider, MapViewProps } from '../map';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
+function convertRegion({ lat, lng, latSpan, lngSpan }: MapRegion): Region {
+  return { latitude: lat, longitude: lng, latitudeDelta: latSpan, longitudeDelta: lngSpan };
+}
+
 function NativeMapView({ region, markers, isDark }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [isMapReady, setIsMapReady] = useState(false);
-  const { lat, lng, latSpan, lngSpan } = region;
-  const nativeRegion = useMemo(
-    () => ({ latitude: lat, longitude: lng, latitudeDelta: latSpan, longitudeDelta: lngSpan }),
-    [lat, lng, latSpan, lngSpan],
-  );
 
   useEffect(() => {
     if (isMapReady) {
-      mapRef.current?.animateToRegion(nativeRegion);
+      mapRef.current?.animateToRegion(convertRegion(region));
     }
-  }, [isMapReady, nativeRegion]);
+  }, [isMapReady, region]);
 
   const userInterfaceStyle = isDark ? 'dark' : 'light';
   return (
@@ -29,7 +29,7 @@ function NativeMapView({ region, markers, isDark }: MapViewProps): ReactElement 
       key={userInterfaceStyle}
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      initialRegion={nativeRegion}
+      initialRegion={convertRegion(region)}
       userInterfaceStyle={userInterfaceStyle}
       pitchEnabled={false}
       rotateEnabled={false}

@@ -1,0 +1,17 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { listHazards, type HazardResponse } from '../api/generated';
+import { MAX_PAGE_SIZE } from '../api/generated/rules';
+
+export interface SavedHazard extends HazardResponse {
+  /** By this phone's clock, which can differ from the server clock behind `expiresAt`. */
+  expiresAtMs: number;
+}
+
+export const activeHazardsQuery = queryOptions({
+  queryKey: ['hazards', 'active'],
+  async queryFn({ signal }): Promise<SavedHazard[]> {
+    const { items } = await listHazards({ active: true, limit: MAX_PAGE_SIZE }, { signal });
+    return items.map((hazard) => ({ ...hazard, expiresAtMs: Date.now() + hazard.remainingMs }));
+  },
+});
