@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -130,6 +131,20 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_users_company_id_name_id"), "users", ["company_id", "name", "id"], unique=False
+    )
+    op.create_table(
+        "driver_positions",
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "driver_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_driver_positions_company_id_driver_id"),
+        ),
+        sa.PrimaryKeyConstraint("driver_id", name=op.f("pk_driver_positions")),
     )
     op.create_table(
         "hazard_alerts",
@@ -521,6 +536,76 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_permits_pdf_key"), "permits", ["pdf_key"], unique=False)
     op.create_table(
+        "safety_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("asset_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "incident",
+                "near_miss",
+                "defect",
+                name="safetycategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("catalog_version", sa.Integer(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "asset_id"],
+            ["assets.company_id", "assets.id"],
+            name=op.f("fk_safety_reports_company_id_asset_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "driver_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_safety_reports_company_id_driver_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "job_id"],
+            ["jobs.company_id", "jobs.id"],
+            name=op.f("fk_safety_reports_company_id_job_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "reviewer_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_safety_reports_company_id_reviewer_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_safety_reports")),
+        sa.UniqueConstraint(
+            "driver_id", "client_id", name=op.f("uq_safety_reports_driver_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_safety_reports_company_id_sequence_number"),
+        "safety_reports",
+        ["company_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_safety_reports_driver_id_sequence_number"),
+        "safety_reports",
+        ["driver_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_safety_reports_unreviewed",
+        "safety_reports",
+        ["company_id", "sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("reviewed_at IS NULL"),
+    )
+    op.create_table(
         "timeline_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -601,11 +686,82 @@ def upgrade() -> None:
         ["job_id", "sequence_number"],
         unique=False,
     )
+    op.create_table(
+        "waybills",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("signature_client_id", sa.Uuid(), nullable=True),
+        sa.Column("signer_name", sa.Text(), nullable=True),
+        sa.Column("signature_key", sa.Text(), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "driver_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_waybills_company_id_driver_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "job_id"],
+            ["jobs.company_id", "jobs.id"],
+            name=op.f("fk_waybills_company_id_job_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waybills")),
+        sa.UniqueConstraint("driver_id", "client_id", name=op.f("uq_waybills_driver_id_client_id")),
+    )
+    op.create_index(op.f("ix_waybills_job_id"), "waybills", ["job_id"], unique=False)
+    op.create_index(op.f("ix_waybills_signature_key"), "waybills", ["signature_key"], unique=False)
+    op.create_table(
+        "safety_photos",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["report_id"], ["safety_reports.id"], name=op.f("fk_safety_photos_report_id")
+        ),
+        sa.PrimaryKeyConstraint("report_id", "id", name=op.f("pk_safety_photos")),
+    )
+    op.create_index(op.f("ix_safety_photos_key"), "safety_photos", ["key"], unique=False)
+    op.create_table(
+        "waybill_photos",
+        sa.Column("waybill_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["waybill_id"], ["waybills.id"], name=op.f("fk_waybill_photos_waybill_id")
+        ),
+        sa.PrimaryKeyConstraint("waybill_id", "id", name=op.f("pk_waybill_photos")),
+    )
+    op.create_index(op.f("ix_waybill_photos_key"), "waybill_photos", ["key"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_waybill_photos_key"), table_name="waybill_photos")
+    op.drop_table("waybill_photos")
+    op.drop_index(op.f("ix_safety_photos_key"), table_name="safety_photos")
+    op.drop_table("safety_photos")
+    op.drop_index(op.f("ix_waybills_signature_key"), table_name="waybills")
+    op.drop_index(op.f("ix_waybills_job_id"), table_name="waybills")
+    op.drop_table("waybills")
     op.drop_index(op.f("ix_timeline_entries_job_id_sequence_number"), table_name="timeline_entries")
     op.drop_table("timeline_entries")
+    op.drop_index(
+        "ix_safety_reports_unreviewed",
+        table_name="safety_reports",
+        postgresql_where=sa.text("reviewed_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_safety_reports_driver_id_sequence_number"), table_name="safety_reports")
+    op.drop_index(op.f("ix_safety_reports_company_id_sequence_number"), table_name="safety_reports")
+    op.drop_table("safety_reports")
     op.drop_index(op.f("ix_permits_pdf_key"), table_name="permits")
     op.drop_table("permits")
     op.drop_table("job_acceptances")
@@ -660,6 +816,7 @@ def downgrade() -> None:
     op.drop_table("jobs")
     op.drop_index(op.f("ix_hazard_alerts_company_id_created_at_id"), table_name="hazard_alerts")
     op.drop_table("hazard_alerts")
+    op.drop_table("driver_positions")
     op.drop_index(op.f("ix_users_company_id_name_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("ticket_counters")

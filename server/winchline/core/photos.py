@@ -4,7 +4,7 @@ A record declares its photo ids when it is created, with one row each. Every req
 record's clientId may then carry any subset of the files, named `<photoId>.jpg`.
 """
 
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Iterable, Mapping
 from dataclasses import dataclass
 from typing import TypeVar
 from uuid import UUID
@@ -69,6 +69,14 @@ def get_thumbnail_key(photo_key: str) -> str:
 def get_source_key(key: str) -> str:
     """Return the photo's key for the key of a thumbnail, and any other key unchanged."""
     return key.replace(THUMBNAIL_SUFFIX, PHOTO_SUFFIX)
+
+
+def list_stored_photos(photos: Iterable[PhotoT]) -> list[PhotoT]:
+    return [photo for photo in photos if photo.key is not None]
+
+
+def list_missing_photo_ids(photos: Iterable[PhotoColumns]) -> list[UUID]:
+    return [photo.id for photo in photos if photo.key is None]
 
 
 def check_unique_photo_ids(photo_ids: list[UUID]) -> list[UUID]:

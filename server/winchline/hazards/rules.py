@@ -26,6 +26,7 @@ HAZARD_LABELS = {
 MAX_HAZARD_AGE_MS = timedelta(days=3650) // MILLISECOND
 
 CLIENT_RULES: dict[str, object] = {
+    "MAX_HAZARD_AGE_MS": MAX_HAZARD_AGE_MS,
     "HAZARD_LIFETIMES_MS": {
         kind: lifetime // MILLISECOND for kind, lifetime in HAZARD_LIFETIMES.items()
     },

@@ -148,7 +148,7 @@ _DEFECT_QUESTIONS = (
             "emergency_equipment": "Emergency equipment",
             "winch": "Winch",
             "chains": "Chains or binders",
-            "other": "Something else",
+            "other": "Another part",
         },
     ),
     SafetyQuestion(

@@ -1,6 +1,6 @@
-from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from winchline.core.schemas import Schema
 from winchline.safety.catalog import CATALOGS, CURRENT_CATALOG_VERSION
 from winchline.safety.questions import Answers, SafetyCategory
 
@@ -27,8 +27,7 @@ CLIENT_RULES: dict[str, object] = {
 }
 
 
-@dataclass(frozen=True)
-class PostAccidentDeadlines:
+class PostAccidentDeadlines(Schema):
     alcohol_test_due_at: datetime
     drug_test_due_at: datetime
 
@@ -45,4 +44,7 @@ def compute_post_accident_deadlines(answers: Answers) -> PostAccidentDeadlines |
     if not is_test_required:
         return None
     occurred_at = datetime.fromisoformat(str(answers["occurred_at"]))
-    return PostAccidentDeadlines(occurred_at + ALCOHOL_TEST_PERIOD, occurred_at + DRUG_TEST_PERIOD)
+    return PostAccidentDeadlines(
+        alcohol_test_due_at=occurred_at + ALCOHOL_TEST_PERIOD,
+        drug_test_due_at=occurred_at + DRUG_TEST_PERIOD,
+    )

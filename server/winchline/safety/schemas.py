@@ -1,0 +1,92 @@
+from datetime import datetime
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import Field, Json, WithJsonSchema, field_validator, model_validator
+
+from winchline.core.paging import Page
+from winchline.core.photos import PhotoResponse, check_unique_photo_ids
+from winchline.core.schemas import Latitude, Longitude, Schema, Timestamp
+from winchline.safety.catalog import CURRENT_CATALOG_VERSION
+from winchline.safety.questions import Answers, SafetyCategory, SafetyQuestion
+from winchline.safety.rules import MAX_SAFETY_PHOTO_COUNT, PostAccidentDeadlines
+
+_JSON_TEXT = WithJsonSchema({"type": "string"})
+
+
+class SafetyPhotoMetadata(Schema):
+    id: UUID
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    taken_at: Timestamp | None = None
+
+    @model_validator(mode="after")
+    def check_position(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("lat and lng must both be given or both be null")
+        return self
+
+
+class SafetyReportFields(Schema):
+    """The text parts of a safety report upload."""
+
+    client_id: UUID
+    category: SafetyCategory
+    catalog_version: int = Field(default=CURRENT_CATALOG_VERSION, ge=1, le=CURRENT_CATALOG_VERSION)
+    job_id: UUID | None = Field(
+        default=None, description="Defaults to the job in progress, if accepted before submittedAt"
+    )
+    submitted_at: Timestamp
+    answers: Annotated[dict[str, object], Json, _JSON_TEXT] = Field(
+        description="JSON: the answer to each question, by question id"
+    )
+    photo_metadata: Annotated[
+        list[SafetyPhotoMetadata], Field(max_length=MAX_SAFETY_PHOTO_COUNT), Json, _JSON_TEXT
+    ] = Field(default_factory=list, description="JSON: [{id, lat, lng, takenAt}]")
+
+    @field_validator("photo_metadata")
+    @classmethod
+    def check_photo_ids(cls, photos: list[SafetyPhotoMetadata]) -> list[SafetyPhotoMetadata]:
+        check_unique_photo_ids([photo.id for photo in photos])
+        return photos
+
+    @property
+    def photo_ids(self) -> list[UUID]:
+        return [photo.id for photo in self.photo_metadata]
+
+
+class SafetyPhotoResponse(PhotoResponse):
+    lat: float | None
+    lng: float | None
+    taken_at: datetime | None
+    note: str | None
+
+
+class SafetyReportSummary(Schema):
+    id: UUID
+    client_id: UUID
+    category: SafetyCategory
+    driver_id: UUID
+    driver_name: str
+    driver_phone: str | None
+    job_id: UUID | None
+    ticket_number: str | None
+    asset_id: UUID | None
+    unit_number: str | None
+    is_out_of_service: bool = Field(description="Whether the reported unit is out of service now")
+    answers: Answers
+    photos: list[SafetyPhotoResponse]
+    missing_photo_ids: list[UUID]
+    post_accident_deadlines: PostAccidentDeadlines | None
+    submitted_at: datetime
+    reviewed_at: datetime | None
+    reviewer_name: str | None
+
+
+class SafetyReportResponse(SafetyReportSummary):
+    catalog_version: int
+    questions: list[SafetyQuestion] = Field(description="As asked in catalogVersion")
+
+
+class SafetyReportPage(Page[SafetyReportSummary]):
+    unreviewed_count: int

@@ -1,0 +1,39 @@
+from datetime import datetime
+from uuid import UUID
+
+from winchline.core.paging import Page
+from winchline.core.schemas import Latitude, Longitude, Schema
+
+
+class PositionRequest(Schema):
+    lat: Latitude
+    lng: Longitude
+
+
+class PositionResponse(Schema):
+    lat: float
+    lng: float
+    recorded_at: datetime
+
+
+class DriverJob(Schema):
+    """The job in progress that the driver accepted last."""
+
+    id: UUID
+    ticket_number: str
+    load_desc: str
+    dropoff: str
+    truck_unit_number: str
+    trailer_unit_number: str | None
+
+
+class DriverResponse(Schema):
+    id: UUID
+    name: str
+    phone: str | None
+    job: DriverJob | None
+    position: PositionResponse | None
+
+
+class DriverPage(Page[DriverResponse]):
+    pass
