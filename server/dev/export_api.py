@@ -11,9 +11,7 @@ from winchline.main import create_app
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 RULES_PATH = PROJECT_DIRECTORY / "services" / "api" / "generated" / "rules.ts"
-RULES_HEADER = (
-    "// Generated from the server's rules.py files by `npm run generate:api`. Do not edit."
-)
+RULES_HEADER = "// Generated from the server's rules by `npm run generate:api`. Do not edit."
 
 
 def collect_client_rules() -> dict[str, object]:

@@ -3,6 +3,7 @@
 import winchline.accounts.models
 import winchline.assets.models
 import winchline.core.mail
+import winchline.core.rate_limits
 import winchline.dispatch.models
 import winchline.hazards.models
 import winchline.jobs.models

@@ -34,6 +34,13 @@ def upgrade() -> None:
         op.f("ix_mail_outbox_next_attempt_at"), "mail_outbox", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("subject_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("subject_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
         "assets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -823,6 +830,7 @@ def downgrade() -> None:
     op.drop_table("blanket_permits")
     op.drop_index("uq_assets_unit_number", table_name="assets")
     op.drop_table("assets")
+    op.drop_table("rate_limit_counters")
     op.drop_index(op.f("ix_mail_outbox_next_attempt_at"), table_name="mail_outbox")
     op.drop_table("mail_outbox")
     op.drop_table("companies")

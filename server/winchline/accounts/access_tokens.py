@@ -26,6 +26,7 @@ def encode_access_token(user: User, *, secret: str, now: datetime) -> str:
         "authSubject": str(user.auth_subject),
         "role": user.role,
         "companyId": str(user.company_id) if user.company_id else None,
+        "iat": now,
         "exp": now + ACCESS_TOKEN_LIFETIME,
     }
     return jwt.encode(claims, secret, algorithm=JWT_ALGORITHM)
@@ -33,13 +34,17 @@ def encode_access_token(user: User, *, secret: str, now: datetime) -> str:
 
 def decode_access_token(token: str, *, secret: str, now: datetime) -> AccessClaims:
     try:
-        # PyJWT would compare exp with the system time instead of the injected clock.
+        # PyJWT would compare exp and iat with the system time instead of the injected clock.
         claims = jwt.decode(
             token,
             secret,
             algorithms=[JWT_ALGORITHM],
             audience=_AUDIENCE,
-            options={"verify_exp": False, "require": ["exp", "sub", "authSubject"]},
+            options={
+                "verify_exp": False,
+                "verify_iat": False,
+                "require": ["exp", "sub", "authSubject"],
+            },
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("access token is malformed or has a wrong signature") from error

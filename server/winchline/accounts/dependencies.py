@@ -11,16 +11,13 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from winchline.accounts.access_tokens import AccessClaims, decode_access_token
+from winchline.accounts.errors import UserNotActiveError
 from winchline.accounts.models import User, UserStatus
 from winchline.core.clock import Now
 from winchline.core.database import DatabaseSession
 from winchline.core.errors import ForbiddenError, UnauthorizedError
 from winchline.core.roles import ADMIN_ROLES, ALL_ROLES, DRIVER_ROLES, OFFICE_ROLES, UserRole
 from winchline.core.settings import Settings
-
-
-class UserNotActiveError(ForbiddenError):
-    code = "user_not_active"
 
 
 @dataclass(frozen=True)

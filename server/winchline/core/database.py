@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from fastapi import Depends, Request
@@ -19,9 +19,18 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 from winchline.core.push import send_queued_push_messages
 from winchline.core.settings import DatabaseSettings
 
-# Both are below the app's 15 s request timeout, so that it receives a 503 instead.
+# Below the app's 15 s request timeout, so that the app receives a 503 instead.
 POOL_TIMEOUT_SECONDS = 10
-CONNECT_TIMEOUT_SECONDS = 5
+
+# libpq parameters. The keepalives detect a database host that vanished within 30 s.
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "client_encoding": "utf8",
+    "options": "-c timezone=UTC",
+}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -60,7 +69,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_pre_ping=True,
         # Parameters include password hashes and positions, which must stay out of the logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=CONNECTION_PARAMETERS,
     )
 
 

@@ -69,6 +69,11 @@ class RateLimitedError(ApiError):
         return {"Retry-After": str(self.retry_after_seconds)}
 
 
+class InternalError(ApiError):
+    status_code = HTTPStatus.INTERNAL_SERVER_ERROR
+    code = "internal_error"
+
+
 class ServiceUnavailableError(ApiError):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
     code = "service_unavailable"

@@ -1,4 +1,4 @@
-"""Live events. PostgreSQL delivers a NOTIFY to every worker, and only if its transaction commits."""
+"""Live events. PostgreSQL delivers a NOTIFY to every worker, if its transaction commits."""
 
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
@@ -55,6 +55,14 @@ class Audience:
     user_ids: Collection[UUID | None] = ()
 
 
+class UserAccess(Schema):
+    """What a user's sockets may receive. role is None unless the user is active."""
+
+    auth_subject: UUID
+    company_id: UUID | None
+    role: UserRole | None
+
+
 class EventEnvelope(Schema):
     """The NOTIFY payload, which PostgreSQL limits to 8,000 bytes."""
 
@@ -62,6 +70,8 @@ class EventEnvelope(Schema):
     company_id: UUID | None = None
     roles: frozenset[UserRole] = frozenset()
     user_ids: frozenset[UUID] = frozenset()
+    # Set on a user event. It travels in commit order, so no later event meets the earlier access.
+    user_access: UserAccess | None = None
 
 
 async def publish_envelopes(session: AsyncSession, envelopes: Iterable[EventEnvelope]) -> None:

@@ -7,6 +7,8 @@ from pydantic import EmailStr, Field, SecretStr, field_validator, model_validato
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
+from winchline.core.rules import HEARTBEAT_INTERVAL_SECONDS
+
 MIN_JWT_SECRET_BYTES = 32
 
 
@@ -30,6 +32,9 @@ class Settings(DatabaseSettings):
     media_directory: Path
     celery_broker_url: str | None = Field(default=None, repr=False)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
+    heartbeat_interval_seconds: float = Field(
+        default=HEARTBEAT_INTERVAL_SECONDS, gt=0, le=HEARTBEAT_INTERVAL_SECONDS
+    )
 
     smtp_host: str | None = None
     smtp_port: int = 587

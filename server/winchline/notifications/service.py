@@ -2,9 +2,10 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, func, insert, literal, select
+from sqlalchemy import ARRAY, Uuid, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from winchline.core.paging import PageParams, RowPage, fetch_page
 from winchline.core.push import PushMessage, queue_push_messages
 from winchline.notifications.models import Notification, NotificationType
 
@@ -53,3 +54,33 @@ async def create_notifications(
             for notification_id, user_id in inserted_rows
         ),
     )
+
+
+async def list_notifications(
+    session: AsyncSession, user_id: UUID, *, is_unread: bool, page: PageParams
+) -> RowPage:
+    statement = select(*Notification.__table__.columns).where(Notification.user_id == user_id)
+    if is_unread:
+        statement = statement.where(Notification.read_at.is_(None))
+    sort_columns = [Notification.created_at, Notification.sequence_number]
+    return await fetch_page(
+        session, statement, sort_columns=sort_columns, page=page, descending=True
+    )
+
+
+async def count_unread(session: AsyncSession, user_id: UUID) -> int:
+    result = await session.execute(
+        select(func.count()).where(Notification.user_id == user_id, Notification.read_at.is_(None))
+    )
+    return result.scalar_one()
+
+
+async def mark_read(
+    session: AsyncSession, user_id: UUID, notification_ids: list[UUID] | None, *, now: datetime
+) -> None:
+    statement = update(Notification).where(
+        Notification.user_id == user_id, Notification.read_at.is_(None)
+    )
+    if notification_ids is not None:
+        statement = statement.where(Notification.id.in_(notification_ids))
+    await session.execute(statement.values(read_at=now))

@@ -1,0 +1,41 @@
+"""The messages of the WebSocket /events."""
+
+from typing import Any, Literal
+
+from pydantic import RootModel
+from pydantic.json_schema import models_json_schema
+
+from winchline.core.events import NotificationEvent, RecordEvent
+from winchline.core.schemas import Schema
+
+
+class AuthenticationMessage(Schema):
+    access_token: str
+
+
+class ReadyMessage(Schema):
+    """Every later change reaches this socket, so the client refetches now."""
+
+    type: Literal["ready"] = "ready"
+
+
+class HeartbeatMessage(Schema):
+    """Either side sends a ping, and the other answers with a pong."""
+
+    type: Literal["ping", "pong"]
+
+
+class ServerMessage(RootModel[ReadyMessage | HeartbeatMessage | RecordEvent | NotificationEvent]):
+    pass
+
+
+class ClientMessage(RootModel[AuthenticationMessage | HeartbeatMessage]):
+    pass
+
+
+def build_message_schemas() -> dict[str, Any]:
+    _, document = models_json_schema(
+        [(ServerMessage, "serialization"), (ClientMessage, "serialization")],
+        ref_template="#/components/schemas/{model}",
+    )
+    return dict(document["$defs"])
