@@ -1,7 +1,7 @@
 import type { ParseResult } from './parseResult';
 import { collapseWhitespace } from './text';
 
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 const TENTHS_PER_INCH = 10;
 const TENTHS_PER_FOOT = INCHES_PER_FOOT * TENTHS_PER_INCH;
 

@@ -27,6 +27,10 @@ interface AxleGroupProps extends ShapeProps {
   axleCount: number;
 }
 
+interface TruckShapeProps extends ShapeProps {
+  length?: number;
+}
+
 interface TrailerShapeProps extends ShapeProps {
   length: number;
   axleCount: number;
@@ -48,11 +52,12 @@ function AxleGroup({ rearX, axleCount, colors }: AxleGroupProps): ReactElement {
   );
 }
 
-/** A long-hood winch truck. */
-export function TruckShape({ colors }: ShapeProps): ReactElement {
+/** A long-hood winch truck. A greater `length` stretches the frame into a bed truck. */
+export function TruckShape({ length = TRUCK_LENGTH, colors }: TruckShapeProps): ReactElement {
   return (
     <G fill={colors.body}>
-      <Path d="M4 65V43q0-4 4-4.4L34 36l5.5-19q.9-3 4-3H62q3 0 3 3v41h65q2 0 2 2v5Z" />
+      <Path d="M4 65V43q0-4 4-4.4L34 36l5.5-19q.9-3 4-3H62q3 0 3 3v48Z" />
+      <Rect x={60} y={58} width={length - 60} height={7} rx={2} />
       <Rect x={0} y={58} width={8} height={10} rx={2} />
       <Rect x={35} y={14} width={12} height={3} rx={1.5} />
       <Path d="M44 20h15.5v15H39.7Z" fill={colors.background} />
@@ -83,7 +88,7 @@ export function TruckShape({ colors }: ShapeProps): ReactElement {
         strokeWidth={2}
       />
       <AxleGroup rearX={22} axleCount={1} colors={colors} />
-      <AxleGroup rearX={117} axleCount={2} colors={colors} />
+      <AxleGroup rearX={length - 15} axleCount={2} colors={colors} />
     </G>
   );
 }
