@@ -1,3 +1,8 @@
 from fastapi import APIRouter
 
-router = APIRouter(tags=["dispatch"])
+from winchline.dispatch.fleet_router import router as fleet_router
+from winchline.dispatch.job_router import router as job_router
+
+router = APIRouter()
+router.include_router(fleet_router)
+router.include_router(job_router)

@@ -1,5 +1,6 @@
 from datetime import datetime
 from decimal import Decimal
+from inspect import get_annotations
 from uuid import UUID
 
 from sqlalchemy import (
@@ -22,7 +23,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from winchline.assets.models import build_company_foreign_key
 from winchline.core.database import Base, UuidPrimaryKey
-from winchline.jobs.oversize import Dimensions
+from winchline.jobs.oversize import Dimensions, is_oversize
 from winchline.jobs.rules import JobStatus, PermitStatus, RouteState, TimelineAction
 
 _IS_UNFINISHED = column("closed_at").is_(None)
@@ -138,20 +139,25 @@ class Job(AcceptanceColumns, Base):
         Computed(_build_search_text(), persisted=True), deferred=True
     )
 
-    @property
-    def load_dimensions(self) -> Dimensions:
-        return Dimensions(
-            self.load_length_ft, self.load_width_ft, self.load_height_ft, self.load_weight_lb
+    def recompute_oversize(self) -> None:
+        self.oversize = is_oversize(
+            is_flagged=self.is_flagged_oversize,
+            load=Dimensions(
+                self.load_length_ft, self.load_width_ft, self.load_height_ft, self.load_weight_lb
+            ),
+            measured=Dimensions(
+                self.measured_length_ft,
+                self.measured_width_ft,
+                self.measured_height_ft,
+                self.measured_weight_lb,
+            ),
         )
 
-    @property
-    def measured_dimensions(self) -> Dimensions:
-        return Dimensions(
-            self.measured_length_ft,
-            self.measured_width_ft,
-            self.measured_height_ft,
-            self.measured_weight_lb,
-        )
+    def set_acceptance(self, acceptance: AcceptanceColumns | None) -> None:
+        """Copy the units and measurements of an acceptance, or clear them."""
+        for name in get_annotations(AcceptanceColumns):
+            setattr(self, name, None if acceptance is None else getattr(acceptance, name))
+        self.recompute_oversize()
 
 
 class JobAcceptance(AcceptanceColumns, Base):

@@ -1,15 +1,20 @@
 """The scoped queries that every read and write of a job starts from."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Select, and_, any_, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from winchline.accounts.dependencies import Member
+from winchline.accounts.models import User
 from winchline.core.errors import ConflictError, NotFoundError
 from winchline.jobs.models import Job, JobAcceptance, TimelineEntry
 from winchline.jobs.rules import JobStatus
 from winchline.jobs.transitions import JobAction, check_job_action
+
+Driver = aliased(User, name="drivers")
 
 
 class JobNotFoundError(NotFoundError):
@@ -32,6 +37,19 @@ def is_job_visible(user: Member) -> ColumnElement[bool]:
 
 def select_visible_jobs(user: Member) -> Select[Job]:
     return select(Job).where(is_job_visible(user))
+
+
+def build_job_search_conditions(user: Member, words: Iterable[str]) -> list[ColumnElement[bool]]:
+    """Match each word in the job's text or in its driver's name."""
+    conditions = []
+    for word in words:
+        driver_ids = select(User.id).where(
+            User.company_id == user.company_id, User.name.icontains(word, autoescape=True)
+        )
+        # Unlike IN, an array lets PostgreSQL combine the trigram and driver indexes.
+        is_driver_match = Job.driver_id == any_(func.array(driver_ids.scalar_subquery()))
+        conditions.append(or_(Job.search_text.icontains(word, autoescape=True), is_driver_match))
+    return conditions
 
 
 def select_jobs_ever_assigned(driver: Member) -> Select[Job]:

@@ -1,0 +1,43 @@
+from datetime import datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from winchline.accounts.dependencies import Member
+from winchline.accounts.models import Company
+from winchline.accounts.queries import load_blanket_permits
+from winchline.dispatch.job_summaries import add_computed_fields, select_job_cards
+from winchline.dispatch.schemas import JobCardFields, JobDetail
+from winchline.jobs.models import Job
+from winchline.jobs.queries import JobNotFoundError
+from winchline.jobs.timeline import list_timeline_entries
+from winchline.permits.queries import list_job_permits
+from winchline.waybills.service import list_job_waybills
+
+_DETAIL_FIELD_NAMES = JobDetail.model_fields.keys() - JobCardFields.model_fields.keys()
+_DETAIL_COLUMNS = [column for column in Job.__table__.columns if column.key in _DETAIL_FIELD_NAMES]
+
+
+async def load_job_detail(
+    session: AsyncSession, user: Member, job_id: UUID, now: datetime
+) -> JobDetail:
+    result = await session.execute(
+        select_job_cards(user, now)
+        .add_columns(*_DETAIL_COLUMNS, Company.time_zone)
+        .join(Company, Company.id == Job.company_id)
+        .where(Job.id == job_id)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise JobNotFoundError(job_id)
+
+    blanket_permits = await load_blanket_permits(session, user.company_id)
+    job = row._asdict() | {
+        "scheduled_date": row.scheduled_at.astimezone(ZoneInfo(row.time_zone)).date(),
+        "timeline": await list_timeline_entries(session, job_id),
+        "waybills": await list_job_waybills(session, job_id),
+        "blanket_permits": list(blanket_permits.values()),
+    }
+    add_computed_fields(job, user, await list_job_permits(session, user, job_id))
+    return JobDetail.model_validate(job)

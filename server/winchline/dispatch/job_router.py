@@ -1,0 +1,145 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from winchline.accounts.dependencies import ActiveUser, DriverUser, OfficeUser
+from winchline.assets.search import SearchWords
+from winchline.core.clock import Now
+from winchline.core.database import DatabaseSession
+from winchline.core.paging import PageQuery
+from winchline.core.rules import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
+from winchline.dispatch import acceptance, driver_assignment, job_editing, job_lists, review
+from winchline.dispatch.job_detail import load_job_detail
+from winchline.dispatch.schemas import Board, DeclinedJob, JobDetail, JobGroup, JobPage
+from winchline.jobs.queries import lock_job, lock_job_ever_assigned
+from winchline.jobs.rules import JobStatus
+from winchline.jobs.schemas import (
+    JobAcceptRequest,
+    JobAssignRequest,
+    JobCreate,
+    JobDeclineRequest,
+    JobRejectRequest,
+    JobUpdate,
+)
+
+router = APIRouter(tags=["jobs"])
+
+
+@router.get("/board")
+async def get_board(
+    user: OfficeUser,
+    session: DatabaseSession,
+    now: Now,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+) -> Board:
+    """Return each group's first page, soonest first. Its nextCursor continues in GET /jobs."""
+    return await job_lists.load_board(session, user, limit=limit, now=now)
+
+
+@router.get("/jobs")
+async def list_jobs(
+    user: ActiveUser,
+    session: DatabaseSession,
+    page: PageQuery,
+    search_words: SearchWords,
+    now: Now,
+    status: Annotated[list[JobStatus], Query(default_factory=list, max_length=len(JobStatus))],
+    group: JobGroup | None = None,
+    is_finished: Annotated[bool | None, Query(alias="isFinished")] = None,
+) -> JobPage:
+    """List jobs latest first, or soonest first with a group or with isFinished=false."""
+    filters = job_lists.JobFilters(status, group, is_finished, search_words)
+    return await job_lists.list_jobs(session, user, filters, page=page, now=now)
+
+
+@router.post("/jobs", status_code=HTTPStatus.CREATED)
+async def create_job(
+    body: JobCreate, user: OfficeUser, session: DatabaseSession, now: Now
+) -> JobDetail:
+    """Create a job, or all the jobs of a rig move, and return the first."""
+    job_id = await job_editing.create_jobs(session, user, body, now=now)
+    return await load_job_detail(session, user, job_id, now)
+
+
+@router.get("/jobs/{job_id}")
+async def get_job(job_id: UUID, user: ActiveUser, session: DatabaseSession, now: Now) -> JobDetail:
+    return await load_job_detail(session, user, job_id, now)
+
+
+@router.patch("/jobs/{job_id}")
+async def update_job(
+    job_id: UUID, body: JobUpdate, user: OfficeUser, session: DatabaseSession, now: Now
+) -> JobDetail:
+    job = await lock_job(session, user, job_id)
+    await job_editing.update_job(session, user, job, body, now=now)
+    return await load_job_detail(session, user, job_id, now)
+
+
+@router.post("/jobs/{job_id}/assign")
+async def assign_job(
+    job_id: UUID, body: JobAssignRequest, user: OfficeUser, session: DatabaseSession, now: Now
+) -> JobDetail:
+    job = await lock_job(session, user, job_id)
+    await driver_assignment.assign_job(session, user, job, body.driver_id, now=now)
+    return await load_job_detail(session, user, job_id, now)
+
+
+@router.post("/jobs/{job_id}/view")
+async def view_job(
+    job_id: UUID, driver: DriverUser, session: DatabaseSession, now: Now
+) -> JobDetail:
+    """Record that the driver has opened the job."""
+    job = await lock_job(session, driver, job_id)
+    await driver_assignment.mark_job_viewed(session, job, now=now)
+    return await load_job_detail(session, driver, job_id, now)
+
+
+@router.post("/jobs/{job_id}/decline")
+async def decline_job(
+    job_id: UUID, body: JobDeclineRequest, driver: DriverUser, session: DatabaseSession, now: Now
+) -> DeclinedJob:
+    job = await lock_job(session, driver, job_id)
+    await driver_assignment.decline_job(session, driver, job, body.reason, now=now)
+    return DeclinedJob.model_validate(job)
+
+
+@router.post("/jobs/{job_id}/accept")
+async def accept_job(
+    job_id: UUID, body: JobAcceptRequest, driver: DriverUser, session: DatabaseSession, now: Now
+) -> JobDetail:
+    job = await lock_job_ever_assigned(session, driver, job_id)
+    await acceptance.accept_job(session, driver, job, body, now=now)
+    return await load_job_detail(session, driver, job_id, now)
+
+
+@router.post("/jobs/{job_id}/approve")
+async def approve_job(
+    job_id: UUID, user: OfficeUser, session: DatabaseSession, now: Now
+) -> JobDetail:
+    job = await lock_job(session, user, job_id)
+    await review.approve_job(session, user, job, now=now)
+    return await load_job_detail(session, user, job_id, now)
+
+
+@router.post("/jobs/{job_id}/reject")
+async def reject_job(
+    job_id: UUID, body: JobRejectRequest, user: OfficeUser, session: DatabaseSession, now: Now
+) -> JobDetail:
+    """Return the waybill for correction, or with shouldCloseJob end the job."""
+    job = await lock_job(session, user, job_id)
+    if body.should_close_job:
+        await review.reject_and_close_job(session, user, job, body.reason, now=now)
+    else:
+        await review.return_job_for_correction(session, user, job, body.reason, now=now)
+    return await load_job_detail(session, user, job_id, now)
+
+
+@router.post("/jobs/{job_id}/cancel")
+async def cancel_job(
+    job_id: UUID, user: OfficeUser, session: DatabaseSession, now: Now
+) -> JobDetail:
+    job = await lock_job(session, user, job_id)
+    await review.cancel_job(session, user, job, now=now)
+    return await load_job_detail(session, user, job_id, now)
