@@ -3,6 +3,7 @@
 import asyncio
 import os
 import re
+from collections.abc import Iterator
 from pathlib import Path
 from typing import Annotated, Protocol
 from uuid import uuid4
@@ -34,6 +35,10 @@ def generate_media_key(extension: str) -> str:
     return f"{uuid4().hex}.{extension}"
 
 
+def get_key_stem(key: str) -> str:
+    return key.partition(".")[0]
+
+
 def _sync_directory(directory: Path) -> None:
     # Windows cannot open a directory; NTFS journals the rename by itself.
     if os.name != "posix":
@@ -53,6 +58,9 @@ class FileMediaStorage:
         if not _MEDIA_KEY.fullmatch(key):
             raise NotFoundError("key is not a media key")
         return self._directory / key[:2] / key
+
+    def iterate_paths(self) -> Iterator[Path]:
+        return (path for path in self._directory.glob("??/*") if _MEDIA_KEY.fullmatch(path.name))
 
     async def write_file(self, key: str, content: bytes) -> None:
         path = self.get_path(key)

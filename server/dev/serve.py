@@ -1,0 +1,71 @@
+"""The development API: creates and migrates its database, loads the sample company and serves."""
+
+import argparse
+import asyncio
+import shutil
+import sys
+from contextlib import suppress
+
+import psycopg
+import uvicorn
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from sqlalchemy import make_url
+
+from dev.clock_router import create_clock_router
+from dev.databases import drop_database, prepare_database
+from dev.settings import get_variable, load_dev_settings
+from dev.stand_ins import AdjustableClock
+from winchline.core.settings import Settings
+from winchline.main import create_app
+
+
+def prepare_storage(settings: Settings, *, should_reset: bool) -> None:
+    try:
+        if should_reset:
+            drop_database(settings.database_url)
+            shutil.rmtree(settings.media_directory, ignore_errors=True)
+        prepare_database(settings.database_url)
+    except psycopg.Error as error:
+        reason = str(error).partition("\n")[0]
+        sys.exit(
+            f"Cannot use PostgreSQL at {make_url(settings.database_url)}. "
+            f"Start it, or set DATABASE_URL in .env ({reason})"
+        )
+
+
+def create_dev_app(settings: Settings) -> FastAPI:
+    clock = AdjustableClock()
+    app = create_app(settings, clock=clock)
+    app.include_router(create_clock_router(clock))
+    # The app's dev entry runs in a browser on another port. Phones send no Origin.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["*"],
+    )
+    return app
+
+
+async def run_server(app: FastAPI) -> None:
+    config = uvicorn.Config(
+        app, host=get_variable("API_HOST"), port=int(get_variable("API_PORT")), access_log=False
+    )
+    await uvicorn.Server(config).serve()
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--reset", action="store_true", help="delete the database and media first")
+    arguments = parser.parse_args()
+
+    settings = load_dev_settings()
+    prepare_storage(settings, should_reset=arguments.reset)
+    with suppress(KeyboardInterrupt):
+        asyncio.run(run_server(create_dev_app(settings)))
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,1 @@
+"""The periodic tasks of the Celery worker: mail and purges."""
