@@ -1,0 +1,64 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, sizes, spacing } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { HeroRig } from '../drawings/HeroRig';
+import { Wordmark } from '../drawings/Wordmark';
+import { AppText } from '../ui/AppText';
+
+/** On a shorter screen the drawing would push the form's last buttons out of view. */
+const MIN_HEIGHT_FOR_DRAWING = 720;
+
+/** The navy header with the truck, above a sheet that holds `children`. */
+export function BrandScreen({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isFocused = useIsFocused();
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.brand }]}>
+      {isFocused && <StatusBar style="light" />}
+      <KeyboardAwareScrollView
+        bottomOffset={2 * sizes.mainButton}
+        bounces={false}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View style={styles.hero}>
+          <View style={styles.titles}>
+            <Wordmark />
+            <AppText color="onBrandMuted">Oilfield dispatch that works with no signal.</AppText>
+          </View>
+          {height >= MIN_HEIGHT_FOR_DRAWING && <HeroRig />}
+        </View>
+        <View
+          style={[
+            styles.sheet,
+            { paddingBottom: spacing.xl + insets.bottom, backgroundColor: colors.card },
+          ]}
+        >
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  hero: { flexGrow: 1, gap: spacing.lg, padding: spacing.xl },
+  titles: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  sheet: {
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+});

@@ -1,0 +1,41 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactElement } from 'react';
+
+import { useAccessRedirect } from '../../hooks/useAccessRedirect';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useUserReload } from '../../hooks/useSession';
+import { OverlayHost } from '../ui/OverlayHost';
+import { renderGuardedRoute } from './RouteGuard';
+
+/** A component of its own, so that a navigation does not render the whole layout again. */
+function SessionEffects(): null {
+  useAccessRedirect();
+  useUserReload();
+  return null;
+}
+
+export function RootLayout(): ReactElement {
+  const { colors, isDark } = useAppTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+  }, [colors, isDark]);
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <OverlayHost>
+        <Stack
+          screenLayout={renderGuardedRoute}
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            // On iOS 26 the back swipe covers the whole screen and would take the pad's strokes.
+            gestureEnabled: !route.name.endsWith('/signature'),
+          })}
+        />
+        <SessionEffects />
+      </OverlayHost>
+    </ThemeProvider>
+  );
+}

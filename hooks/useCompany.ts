@@ -1,0 +1,51 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  regenerateCompanyCode,
+  updateCompany,
+  type CompanyResponse,
+  type CompanyUpdate,
+} from '../services/api/generated';
+import { companyQuery } from '../services/queries/company';
+import { getDeviceTimeZone } from '../utils/timeZones';
+
+export type CompanyMutation<Input> = UseMutationResult<CompanyResponse, Error, Input>;
+
+export function useCompany(): UseQueryResult<CompanyResponse> {
+  return useQuery(companyQuery);
+}
+
+/** Falls back to the phone's zone until the company has loaded for the first time. */
+export function useCompanyTimeZone(): string {
+  // Every job card calls this, so mounting one must not start a request.
+  const { data } = useQuery({ ...companyQuery, refetchOnMount: false, retryOnMount: false });
+  return data?.timeZone ?? getDeviceTimeZone();
+}
+
+export function useCompanyMutation<Input>(
+  sendChange: (input: Input) => Promise<CompanyResponse>,
+): CompanyMutation<Input> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => sendChange(input),
+    onSuccess: (company) => {
+      queryClient.setQueryData(companyQuery.queryKey, company);
+      // The name, time zone and blanket permits are part of users, analytics, permits and jobs.
+      void queryClient.invalidateQueries();
+    },
+  });
+}
+
+export function useUpdateCompany(): CompanyMutation<CompanyUpdate> {
+  return useCompanyMutation(updateCompany);
+}
+
+export function useRegenerateCompanyCode(): CompanyMutation<void> {
+  return useCompanyMutation(() => regenerateCompanyCode());
+}

@@ -1,0 +1,46 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { createApiClient } from './api/createApiClient';
+import { createHttpClient } from './api/createHttpClient';
+import { registerApiClient } from './api/sendRequest';
+import { createAppearanceSetting, type AppearanceSetting } from './createAppearanceSetting';
+import type { DeviceServices } from './device/deviceServices';
+import { createQueryClient } from './queries/createQueryClient';
+import { persistQueryCache } from './queries/persistQueryCache';
+import { createBiometricLock, type BiometricLock } from './session/createBiometricLock';
+import { createSession, type Session } from './session/createSession';
+
+export interface AppDependencies {
+  device: DeviceServices;
+  apiUrl: string;
+}
+
+/** Everything that needs no React, so that background tasks can use it too. */
+export interface AppServices extends AppDependencies {
+  appearance: AppearanceSetting;
+  biometricLock: BiometricLock;
+  queryClient: QueryClient;
+  session: Session;
+  /** Loads the saved session and its user's saved data. It can be called more than once. */
+  restore(): Promise<void>;
+}
+
+export function createAppServices({ device, apiUrl }: AppDependencies): AppServices {
+  const biometricLock = createBiometricLock(device.biometrics, device.storage);
+  const session = createSession(device.secureStore, biometricLock);
+  registerApiClient(createApiClient(createHttpClient(apiUrl, device.network.httpAdapter), session));
+
+  const queryClient = createQueryClient(device);
+  // This subscribes to the session first, so that later subscribers never see another user's data.
+  const waitForSavedQueries = persistQueryCache(queryClient, session, device.storage);
+
+  return {
+    apiUrl,
+    appearance: createAppearanceSetting(device.storage),
+    biometricLock,
+    device,
+    queryClient,
+    session,
+    restore: () => session.restore().then(waitForSavedQueries),
+  };
+}
