@@ -73,7 +73,7 @@ export default function createAppConfig(): ExpoConfig {
     },
     extra: { hasAndroidMapsKey: Boolean(ANDROID_MAPS_API_KEY) },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-background-task',
       [
         'expo-splash-screen',
@@ -95,7 +95,8 @@ export default function createAppConfig(): ExpoConfig {
           locationWhenInUsePermission: LOCATION_PURPOSE,
           locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // The library links the motion API, and App Store Connect requires a text for that alone.
+          motionUsagePermission: 'Winchline does not read your motion or fitness activity.',
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
           androidForegroundServiceIcon: './assets/notification-icon.png',

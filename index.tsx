@@ -4,6 +4,7 @@ import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import type { LocationObject } from 'expo-location';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { defineTask } from 'expo-task-manager';
 
 import { AppRoot } from './AppRoot';
@@ -35,4 +36,6 @@ defineTask<{ locations: LocationObject[] }>(TRACKING_TASK_NAME, async ({ data, e
 });
 void registerTaskAsync(SYNC_TASK_NAME, { minimumInterval: SYNC_INTERVAL_MINUTES });
 
+// The root layout hides the splash screen once the fonts and the session have loaded.
+void preventAutoHideAsync();
 registerRootComponent(() => <AppRoot services={services} />);

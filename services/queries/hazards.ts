@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { listHazards, type HazardResponse } from '../api/generated';
-import { MAX_PAGE_SIZE } from '../api/generated/rules';
+import { fetchAllPages } from './fetchAllPages';
 
 export interface SavedHazard extends HazardResponse {
   /** By this phone's clock, which can differ from the server clock behind `expiresAt`. */
@@ -11,7 +11,7 @@ export interface SavedHazard extends HazardResponse {
 export const activeHazardsQuery = queryOptions({
   queryKey: ['hazards', 'active'],
   async queryFn({ signal }): Promise<SavedHazard[]> {
-    const { items } = await listHazards({ active: true, limit: MAX_PAGE_SIZE }, { signal });
+    const items = await fetchAllPages((page) => listHazards({ ...page, active: true }, { signal }));
     return items.map((hazard) => ({ ...hazard, expiresAtMs: Date.now() + hazard.remainingMs }));
   },
 });
