@@ -1,14 +1,18 @@
 """Each pytest process has its own database, built by the migrations and emptied for every test."""
 
 import secrets
+from contextlib import AsyncExitStack
 
 import pytest
+from websockets.asyncio.client import connect
 
 from dev.databases import add_database_suffix, drop_database, prepare_database
 from dev.settings import load_dev_settings
 from dev.stand_ins import FakePushSender
-from tests.support.accounts import create_client, create_company
+from tests.support.accounts import create_client, create_company, sign_in
 from tests.support.clock import FakeClock
+from tests.support.live_server import serve_app
+from tests.support.realtime import EventSocket
 from winchline.core.storage import FileMediaStorage
 from winchline.main import create_app
 from winchline.metadata import metadata
@@ -109,3 +113,40 @@ def office_client(company):
 @pytest.fixture
 def driver_client(company):
     return company.driver
+
+
+@pytest.fixture
+async def driver_session(client, driver_client):
+    """The tokens of a real sign-in, which age with the clock."""
+    return (await sign_in(client, driver_client.email)).json()
+
+
+@pytest.fixture(scope="session")
+def socket_worker(settings):
+    """A second worker, so that every event in a test crosses from one worker to another."""
+    return create_app(settings)
+
+
+@pytest.fixture(scope="session")
+async def socket_worker_address(socket_worker):
+    async with serve_app(socket_worker) as address:
+        yield address
+
+
+@pytest.fixture
+async def open_socket(socket_worker, socket_worker_address, settings, clock):
+    """Connect to /events. With a user, also authenticate and wait for the ready message."""
+    socket_worker.state.clock = clock
+    socket_worker.state.settings = settings
+    async with AsyncExitStack() as connections:
+
+        async def open_socket(user=None):
+            url = f"ws://{socket_worker_address}/events"
+            connection = await connections.enter_async_context(connect(url, proxy=None))
+            socket = EventSocket(connection, user)
+            if user is not None:
+                await socket.send_message({"accessToken": user.access_token})
+                assert await socket.receive_message() == {"type": "ready"}
+            return socket
+
+        yield open_socket

@@ -16,6 +16,7 @@ from winchline.core.roles import UserRole
 
 BASE_URL = "http://testserver"
 PASSWORD = "correct horse battery"
+NEW_PASSWORD = "a different password"
 
 
 def generate_email() -> str:
@@ -128,3 +129,17 @@ async def refresh_session(client: httpx.AsyncClient, session: dict[str, Any]) ->
 
 async def update_user(admin: UserClient, user: UserClient, **changes: str) -> httpx.Response:
     return await admin.patch(f"/users/{user.user_id}", json=changes)
+
+
+async def change_password(user: UserClient, current_password: str = PASSWORD) -> httpx.Response:
+    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
+    return await user.post("/me/password", json=body)
+
+
+async def confirm_reset(client: httpx.AsyncClient, email: str, code: str) -> httpx.Response:
+    body = {"email": email, "code": code, "password": NEW_PASSWORD}
+    return await client.post("/auth/password-reset/confirm", json=body)
+
+
+async def join_company(user: UserClient, code: str) -> httpx.Response:
+    return await user.post("/companies/join", json={"code": code})
