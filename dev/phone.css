@@ -29,29 +29,31 @@ body > div[style*='safe-area-inset-top'] {
   z-index: 10000;
 }
 
-/* White under `difference` is legible on light and dark screens alike. */
 .system-bars {
   inset: 0;
-  color: white;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
-.system-bars::before {
-  content: '9:41';
-  margin-left: 32px;
-  font-size: 15px;
-  font-weight: 600;
-  line-height: var(--inset-top);
-}
-
+/* Black on a light screen and white on a dark one. */
+.system-bars::before,
 .system-bars::after {
   content: '';
   position: absolute;
+  backdrop-filter: grayscale(1) invert(1) contrast(9);
+}
+
+.system-bars::before {
+  left: 32px;
+  width: 40px;
+  height: var(--inset-top);
+  mask: url('data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" width="40" height="16"><text y="13" font-family="Arial" font-size="15" font-weight="600">9:41</text></svg>')
+    center no-repeat;
+}
+
+.system-bars::after {
   inset: auto 33% calc(var(--inset-bottom) / 4);
   height: 4px;
   border-radius: 2px;
-  background: currentColor;
 }
 
 .system-banner {

@@ -16,7 +16,7 @@ export interface LocationProvider {
   watchPosition(listener: (position: Coordinates) => void): Unsubscribe;
   /**
    * Starts updates that continue in the background, with the system's indicator or notification.
-   * Needs the permission and the app in the foreground. Calling it again is harmless.
+   * Rejects without the permission or from the background. Calling it again is harmless.
    */
   startTracking(): Promise<void>;
   stopTracking(): Promise<void>;

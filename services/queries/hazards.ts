@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { listHazards, type HazardResponse } from '../api/generated';
-import { fetchAllPages } from './fetchAllPages';
+import { fetchAllPages } from './paging';
 
 export interface SavedHazard extends HazardResponse {
   /** By this phone's clock, which can differ from the server clock behind `expiresAt`. */
