@@ -1,0 +1,1 @@
+export { WaybillCameraScreen as default } from '../../../../components/waybill/WaybillCameraScreen';

@@ -1,0 +1,87 @@
+import type { Dispatch, ReactElement, SetStateAction } from 'react';
+import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import type { SignaturePoint } from '../../services/api/generated';
+import { extendStroke, startStroke, type Stroke } from '../../utils/signatures';
+import { AppText } from '../ui/AppText';
+import { Separator } from '../ui/Separator';
+import { SignatureInk } from './SignatureInk';
+
+export interface PadSize {
+  padWidth: number;
+  padHeight: number;
+}
+
+interface SignaturePadProps {
+  strokes: Stroke[];
+  onChange: Dispatch<SetStateAction<Stroke[]>>;
+  onResize: (size: PadSize) => void;
+}
+
+function getPoint({ nativeEvent }: GestureResponderEvent): SignaturePoint {
+  return {
+    x: Math.round(nativeEvent.locationX * 10) / 10,
+    y: Math.round(nativeEvent.locationY * 10) / 10,
+  };
+}
+
+/** Keep it out of scroll views, which take over vertical strokes. */
+export function SignaturePad({ strokes, onChange, onResize }: SignaturePadProps): ReactElement {
+  const { colors } = useAppTheme();
+
+  function handleTouchStart(event: GestureResponderEvent): void {
+    const point = getPoint(event);
+    Keyboard.dismiss();
+    onChange((current) => startStroke(current, point));
+  }
+
+  function handleTouchMove(event: GestureResponderEvent): void {
+    const point = getPoint(event);
+    onChange((current) => extendStroke(current, point));
+  }
+
+  return (
+    <View
+      accessible
+      aria-label="Signature pad"
+      accessibilityHint="Double-tap and hold, then draw"
+      onLayout={({ nativeEvent: { layout } }) =>
+        onResize({ padWidth: layout.width, padHeight: layout.height })
+      }
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={handleTouchStart}
+      onResponderMove={handleTouchMove}
+      style={[styles.pad, { borderColor: colors.outline }]}
+    >
+      {/* Touch locations are relative to the touched view, so no child may receive a touch. */}
+      <View style={[styles.layer, styles.guide]}>
+        <View style={styles.prompt}>
+          {strokes.length === 0 && <AppText color="muted">Sign here with your finger</AppText>}
+        </View>
+        <Separator />
+        <AppText variant="caption" color="muted">
+          Received by
+        </AppText>
+      </View>
+      <View style={styles.layer}>
+        <SignatureInk strokes={strokes} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: {
+    flex: 1,
+    borderWidth: 1,
+    borderRadius: radii.input,
+    overflow: 'hidden',
+    userSelect: 'none',
+  },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  guide: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
+  prompt: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

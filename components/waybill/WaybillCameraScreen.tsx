@@ -1,0 +1,57 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { STORAGE_FULL_MESSAGE } from '../../constants/errorMessages/uploads';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useJobWaybills } from '../../hooks/useJobWaybills';
+import { useWaybillDraft } from '../../hooks/useQueue';
+import { useServices } from '../../hooks/useServices';
+import type { JobDetail } from '../../services/api/generated';
+import {
+  MAX_WAYBILL_PHOTO_COUNT,
+  WAYBILL_PHOTO_SOFT_CAP,
+} from '../../services/api/generated/rules';
+import { PhotoCamera } from '../camera/PhotoCamera';
+import { showErrorToast } from '../ui/toast';
+import { SignableJobGate } from './SignableJobGate';
+
+const TITLE = 'Waybill';
+const FIRST_HINT = 'Lay each page flat and fill the frame. One photo per page.';
+const RETAKE_HINT = 'This starts a new waybill. Photograph every page again.';
+const SOFT_CAP_WARNING = `More than ${WAYBILL_PHOTO_SOFT_CAP} photos will be slow to send.`;
+
+function WaybillCamera({ job }: { job: JobDetail }): ReactElement {
+  const { waybillDrafts } = useServices();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const photos = useWaybillDraft(job.id)?.photos ?? [];
+  const { waybills } = useJobWaybills(job);
+
+  function saveWaybill(): void {
+    try {
+      waybillDrafts.enqueue(job);
+      router.replace(`/jobs/${job.id}/signature`);
+    } catch {
+      showErrorToast('The waybill wasn’t saved', STORAGE_FULL_MESSAGE);
+    }
+  }
+
+  return (
+    <PhotoCamera
+      title={TITLE}
+      subtitle={`#${job.ticketNumber}`}
+      hint={waybills.length > 0 ? RETAKE_HINT : FIRST_HINT}
+      warning={photos.length > WAYBILL_PHOTO_SOFT_CAP ? SOFT_CAP_WARNING : undefined}
+      photos={photos}
+      maxPhotoCount={MAX_WAYBILL_PHOTO_COUNT}
+      onCapture={(photoId) => waybillDrafts.addPhoto(job.id, photoId)}
+      onDelete={(photoId) => void waybillDrafts.removePhoto(job.id, photoId)}
+      onSave={saveWaybill}
+      onClose={goBack}
+    />
+  );
+}
+
+export function WaybillCameraScreen(): ReactElement {
+  return <SignableJobGate title={TITLE}>{(job) => <WaybillCamera job={job} />}</SignableJobGate>;
+}

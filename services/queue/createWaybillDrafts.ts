@@ -1,0 +1,93 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { FileStorage } from '../device/fileStorage';
+import type { KeyValueStorage } from '../device/keyValueStorage';
+import type { Unsubscribe } from '../device/subscription';
+import type { Queue } from './createQueue';
+import { createRecordStore } from './createRecordStore';
+import { removePhotoFiles } from './photoFiles';
+import type { QueuedJob, QueuedPhoto } from './queueItem';
+
+const STORAGE_KEY = 'queue.waybillDrafts';
+const RECORD_VERSION = 1;
+
+export interface WaybillDraft {
+  /** Becomes the clientId of the queue item. */
+  clientId: string;
+  ownerId: string | null;
+  jobId: string;
+  photos: QueuedPhoto[];
+}
+
+/** The photos taken for a job before Save, which survive the app being killed. */
+export interface WaybillDrafts {
+  find(jobId: string): WaybillDraft | undefined;
+  subscribe(listener: () => void): Unsubscribe;
+  /** Throws when the draft could not be persisted, as does `enqueue`. */
+  addPhoto(jobId: string, photoId: string): void;
+  removePhoto(jobId: string, photoId: string): Promise<void>;
+  /** Moves the job's draft to the queue. Does nothing when there is none. */
+  enqueue(job: QueuedJob): void;
+}
+
+interface WaybillDraftDependencies {
+  storage: KeyValueStorage;
+  files: FileStorage;
+  queue: Queue;
+  getOwnerId(): string | null;
+}
+
+export function createWaybillDrafts({
+  storage,
+  files,
+  queue,
+  getOwnerId,
+}: WaybillDraftDependencies): WaybillDrafts {
+  const records = createRecordStore<WaybillDraft>(storage, STORAGE_KEY, RECORD_VERSION);
+
+  // A kill between the two writes of `enqueue` leaves a draft whose photos belong to the queue.
+  function listDrafts(): WaybillDraft[] {
+    const queuedIds = queue.getItems().map((item) => item.clientId);
+    return records.getAll().filter((draft) => !queuedIds.includes(draft.clientId));
+  }
+
+  function findDraft(jobId: string): WaybillDraft | undefined {
+    return listDrafts().find((draft) => draft.jobId === jobId && draft.ownerId === getOwnerId());
+  }
+
+  function listOtherDrafts(draft: WaybillDraft): WaybillDraft[] {
+    return listDrafts().filter(({ clientId }) => clientId !== draft.clientId);
+  }
+
+  return {
+    find: findDraft,
+    subscribe: records.subscribe,
+    addPhoto(jobId, photoId) {
+      const draft = findDraft(jobId) ?? {
+        clientId: createUuid(),
+        ownerId: getOwnerId(),
+        jobId,
+        photos: [],
+      };
+      const photos = [...draft.photos, { id: photoId }];
+      records.save([...listOtherDrafts(draft), { ...draft, photos }]);
+    },
+    async removePhoto(jobId, photoId) {
+      const draft = findDraft(jobId);
+      if (draft) {
+        const photos = draft.photos.filter(({ id }) => id !== photoId);
+        const drafts = [...listOtherDrafts(draft), { ...draft, photos }];
+        records.saveIfPossible(drafts.filter((candidate) => candidate.photos.length > 0));
+        await removePhotoFiles(files, [{ id: photoId }]);
+      }
+    },
+    enqueue({ id, ticketNumber }) {
+      const draft = findDraft(id);
+      if (draft) {
+        const { clientId, photos } = draft;
+        queue.enqueue({ kind: 'waybill', clientId, job: { id, ticketNumber }, photos });
+        records.saveIfPossible(listOtherDrafts(draft));
+      }
+    },
+  };
+}
