@@ -5,9 +5,8 @@ import {
   type DefaultValues,
   type FieldPath,
   type FieldValues,
-  type Resolver,
 } from 'react-hook-form';
-import type { ObjectSchema } from 'yup';
+import type { AnyObjectSchema, ObjectSchema } from 'yup';
 
 import { applyFieldErrors } from './applyFieldErrors';
 
@@ -36,7 +35,7 @@ export function useSubmitForm<Values extends FieldValues>({
   onSubmit,
 }: SubmitFormOptions<Values>): SubmitForm<Values> {
   const form = useForm<Values>({
-    resolver: yupResolver(schema) as Resolver<Values>,
+    resolver: yupResolver(schema as AnyObjectSchema),
     defaultValues,
   });
   const { errors, isDirty, isSubmitting } = form.formState;
