@@ -14,7 +14,7 @@ import {
   type UserResponse,
   type UserUpdate,
 } from '../services/api/generated';
-import { fetchAllPages } from '../services/queries/fetchAllPages';
+import { fetchAllPages } from '../services/queries/paging';
 
 /** Everyone in the company who matches `filter`. Office and admin only. */
 export function useUsers(

@@ -9,6 +9,7 @@ import { createQueryClient } from './queries/createQueryClient';
 import { persistQueryCache } from './queries/persistQueryCache';
 import { createBiometricLock, type BiometricLock } from './session/createBiometricLock';
 import { createSession, type Session } from './session/createSession';
+import { createSync, type SyncServices } from './sync/createSync';
 
 export interface AppDependencies {
   device: DeviceServices;
@@ -16,7 +17,7 @@ export interface AppDependencies {
 }
 
 /** Everything that needs no React, so that background tasks can use it too. */
-export interface AppServices extends AppDependencies {
+export interface AppServices extends AppDependencies, SyncServices {
   appearance: AppearanceSetting;
   biometricLock: BiometricLock;
   queryClient: QueryClient;
@@ -33,8 +34,10 @@ export function createAppServices({ device, apiUrl }: AppDependencies): AppServi
   const queryClient = createQueryClient(device);
   // This subscribes to the session first, so that later subscribers never see another user's data.
   const waitForSavedQueries = persistQueryCache(queryClient, session, device.storage);
+  const syncServices = createSync({ apiUrl, device, queryClient, session, waitForSavedQueries });
 
   return {
+    ...syncServices,
     apiUrl,
     appearance: createAppearanceSetting(device.storage),
     biometricLock,

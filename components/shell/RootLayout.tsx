@@ -5,6 +5,8 @@ import { useMemo, type ReactElement } from 'react';
 import { useAccessRedirect } from '../../hooks/useAccessRedirect';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useUserReload } from '../../hooks/useSession';
+import { NotificationTapHandler } from '../inbox/NotificationTapHandler';
+import { OfflineBanner } from '../queue/OfflineBanner';
 import { OverlayHost } from '../ui/OverlayHost';
 import { renderGuardedRoute } from './RouteGuard';
 
@@ -26,15 +28,18 @@ export function RootLayout(): ReactElement {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <OverlayHost>
-        <Stack
-          screenLayout={renderGuardedRoute}
-          screenOptions={({ route }) => ({
-            headerShown: false,
-            // On iOS 26 the back swipe covers the whole screen and would take the pad's strokes.
-            gestureEnabled: !route.name.endsWith('/signature'),
-          })}
-        />
+        <OfflineBanner>
+          <Stack
+            screenLayout={renderGuardedRoute}
+            screenOptions={({ route }) => ({
+              headerShown: false,
+              // On iOS 26 the back swipe covers the whole screen and would take the pad's strokes.
+              gestureEnabled: !route.name.endsWith('/signature'),
+            })}
+          />
+        </OfflineBanner>
         <SessionEffects />
+        <NotificationTapHandler />
       </OverlayHost>
     </ThemeProvider>
   );

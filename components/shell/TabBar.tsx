@@ -2,9 +2,10 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TabDefinition } from '../../constants/tabs';
+import { INBOX_ROUTE_NAME, type TabDefinition } from '../../constants/tabs';
 import { spacing } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useUnreadCount } from '../../hooks/useNotifications';
 import { TabButton } from './TabButton';
 
 const MAX_EQUAL_WIDTH_TAB_COUNT = 5;
@@ -15,6 +16,7 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactElement {
   const { colors } = useAppTheme();
+  const unreadCount = useUnreadCount();
 
   function openTab(routeName: string): void {
     const route = state.routes.find(({ name }) => name === routeName);
@@ -36,7 +38,7 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactE
           tab={tab}
           isSelected={state.routes[state.index]?.name === tab.routeName}
           isCompact={tabs.length > MAX_EQUAL_WIDTH_TAB_COUNT}
-          badgeCount={0}
+          badgeCount={tab.routeName === INBOX_ROUTE_NAME ? unreadCount : 0}
           onPress={() => openTab(tab.routeName)}
         />
       ))}

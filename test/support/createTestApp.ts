@@ -24,6 +24,16 @@ export interface TestApp {
   services: AppServices;
 }
 
+let runningServices: AppServices | undefined;
+
+afterEach(() => runningServices?.sync.dispose());
+
+function launchServices(device: FakeDevice): AppServices {
+  runningServices?.sync.dispose();
+  runningServices = createAppServices({ device, apiUrl: API_URL });
+  return runningServices;
+}
+
 /** Builds the real services on a fake device and a fake API, without rendering. */
 export async function createTestApp({
   user: userOverrides,
@@ -44,7 +54,7 @@ export async function createTestApp({
   });
   const network = createFakeNetwork({ isOnline, openSocket, httpAdapter: api.httpAdapter });
   const device = createFakeDevice({ ...deviceOverrides, network });
-  const services = createAppServices({ device, apiUrl: API_URL });
+  const services = launchServices(device);
   if (userOverrides !== null) {
     await services.session.adopt(buildSession(user));
   }
@@ -54,5 +64,5 @@ export async function createTestApp({
 
 /** New services on the same device and API, as at the next launch. Nothing is restored yet. */
 export function restartTestApp({ api, device }: TestApp): TestApp {
-  return { api, device, services: createAppServices({ device, apiUrl: API_URL }) };
+  return { api, device, services: launchServices(device) };
 }
