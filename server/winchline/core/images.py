@@ -10,6 +10,8 @@ from PIL.JpegImagePlugin import JpegImageFile
 from winchline.core.errors import InvalidInputError
 
 THUMBNAIL_SIZE_PX = (480, 480)
+# The short edge of a 4:3 photo's thumbnail, below which decoding does not scale.
+_DRAFT_SIZE_PX = (360, 360)
 
 # 25 megapixels in colour. A progressive JPEG takes 2 bytes per sample to decode at any scale.
 MAX_SAMPLE_COUNT = 75_000_000
@@ -44,7 +46,7 @@ def _render_thumbnail(content: bytes) -> bytes:
         with JpegImageFile(BytesIO(content)) as image:
             _check_decoding_cost(image, content)
             # Draft mode decodes at down to 1/8 scale and still reads every block of the file.
-            image.draft(None, THUMBNAIL_SIZE_PX)
+            image.draft(None, _DRAFT_SIZE_PX)
             image.thumbnail(THUMBNAIL_SIZE_PX)
             thumbnail = ImageOps.exif_transpose(image).convert("RGB")
     except (OSError, SyntaxError, ValueError) as error:

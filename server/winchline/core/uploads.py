@@ -11,7 +11,7 @@ from typing import Any, TypeVar, get_origin
 from fastapi import Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.openapi.constants import REF_TEMPLATE
-from pydantic import ValidationError
+from pydantic import Json, ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import FormData, UploadFile
 from starlette.requests import ClientDisconnect
@@ -67,13 +67,13 @@ async def open_form(
 
 
 def parse_form_fields(form: FormData, fields: type[FieldsT]) -> FieldsT:
-    """Validate the text parts. A list field is a repeated part."""
+    """Validate the text parts. A list field is a repeated part, unless it is Json."""
     values: dict[str, object] = {}
     for field in fields.model_fields.values():
         name = str(field.alias)
         if name in form:
-            is_list = get_origin(field.annotation) is list
-            values[name] = form.getlist(name) if is_list else form[name]
+            is_repeated = get_origin(field.annotation) is list and Json not in field.metadata
+            values[name] = form.getlist(name) if is_repeated else form[name]
     try:
         return fields.model_validate(values)
     except ValidationError as error:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, Text, func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -40,7 +40,7 @@ async def _fetch_summaries(
             User.name.label("driver_name"),
             User.phone.label("driver_phone"),
             _Reviewer.name.label("reviewer_name"),
-            Job.ticket_number.cast(Text).label("ticket_number"),
+            Job.ticket_number,
             Asset.unit_number,
             Asset.out_of_service_at.is_not(None).label("is_out_of_service"),
         )

@@ -7,6 +7,7 @@ from pydantic import Field, Json, WithJsonSchema, field_validator, model_validat
 from winchline.core.paging import Page
 from winchline.core.photos import PhotoResponse, check_unique_photo_ids
 from winchline.core.schemas import Latitude, Longitude, Schema, Timestamp
+from winchline.jobs.schemas import TicketNumber
 from winchline.safety.catalog import CURRENT_CATALOG_VERSION
 from winchline.safety.questions import Answers, SafetyCategory, SafetyQuestion
 from winchline.safety.rules import MAX_SAFETY_PHOTO_COUNT, PostAccidentDeadlines
@@ -70,7 +71,7 @@ class SafetyReportSummary(Schema):
     driver_name: str
     driver_phone: str | None
     job_id: UUID | None
-    ticket_number: str | None
+    ticket_number: TicketNumber | None
     asset_id: UUID | None
     unit_number: str | None
     is_out_of_service: bool = Field(description="Whether the reported unit is out of service now")

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from winchline.core.paging import Page
 from winchline.core.schemas import Latitude, Longitude, Schema
+from winchline.jobs.schemas import TicketNumber
 
 
 class PositionRequest(Schema):
@@ -20,7 +21,7 @@ class DriverJob(Schema):
     """The job in progress that the driver accepted last."""
 
     id: UUID
-    ticket_number: str
+    ticket_number: TicketNumber
     load_desc: str
     dropoff: str
     truck_unit_number: str

@@ -2,7 +2,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, Text, delete, select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -74,7 +74,7 @@ async def _load_current_jobs(
         _select_job_ids_in_progress(driver_ids)
         .add_columns(
             Job.driver_id,
-            Job.ticket_number.cast(Text).label("ticket_number"),
+            Job.ticket_number,
             Job.load_desc,
             Job.dropoff,
             Truck.unit_number.label("truck_unit_number"),
