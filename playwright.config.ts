@@ -58,6 +58,7 @@ export default defineConfig({
       url: `${API_URL}/health`,
       timeout: 240_000,
     },
+    { name: 'worker', command: `${PYTHON} -m dev.worker`, env: serverEnvironment },
     {
       name: 'app',
       command: `npx expo start dev --no-dev --port ${APP_PORT}`,
