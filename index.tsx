@@ -25,12 +25,13 @@ const services = createAppServices({ device, apiUrl });
 
 // The system can start the app for a task alone, with nothing rendered, so tasks are defined here.
 defineTask(SYNC_TASK_NAME, async () => {
-  await device.network.refreshState();
+  await Promise.all([services.restore(), device.network.refreshState()]);
   await services.sync.run();
   return BackgroundTaskResult.Success;
 });
 defineTask<{ locations: LocationObject[] }>(TRACKING_TASK_NAME, async ({ data, error }) => {
   if (!error) {
+    await services.restore();
     await device.location.handleTrackedLocations(data.locations);
   }
 });

@@ -1,0 +1,83 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+
+import { HAZARD_KINDS, SUGGESTED_HAZARD_NOTES } from '../../constants/hazardKinds';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { HazardKind } from '../../services/api/generated';
+import { MAX_TEXT_LENGTH } from '../../services/api/generated/rules';
+import { ActionButton } from '../ui/ActionButton';
+import { BottomSheet } from '../ui/BottomSheet';
+import { ChoiceChips } from '../ui/ChoiceChips';
+import { TextField } from '../ui/TextField';
+
+const NOTE_TIMEOUT_SECONDS = 10;
+
+interface HazardNoteSheetProps {
+  kind: HazardKind;
+  onFinish: (note: string) => void;
+  onUndo: () => void;
+}
+
+/** Finishes by itself after 10 s, unless the driver has started typing by then. */
+export function HazardNoteSheet({ kind, onFinish, onUndo }: HazardNoteSheetProps): ReactElement {
+  const isOnline = useIsOnline();
+  const [note, setNote] = useState('');
+  const [isTyping, setIsTyping] = useState(false);
+  const [remainingSeconds, setRemainingSeconds] = useState(NOTE_TIMEOUT_SECONDS);
+  const finishNote = (): void => onFinish(note.trim());
+
+  const countDown = useEffectEvent(() => {
+    if (remainingSeconds > 1) {
+      setRemainingSeconds(remainingSeconds - 1);
+    } else {
+      finishNote();
+    }
+  });
+  useEffect(() => {
+    if (isTyping) {
+      return;
+    }
+    const timer = setInterval(() => countDown(), 1000);
+    return () => clearInterval(timer);
+  }, [isTyping]);
+
+  return (
+    <BottomSheet
+      isVisible
+      title={`${HAZARD_KINDS[kind].label} ${isOnline ? 'posted' : 'saved'}`}
+      message={
+        isOnline
+          ? 'It goes to the other drivers now.'
+          : 'It goes to the other drivers when you have signal.'
+      }
+      onClose={finishNote}
+      footer={
+        <>
+          <ActionButton variant="outline" label="Undo" icon="arrow-undo" onPress={onUndo} />
+          <ActionButton
+            label={isTyping ? 'Done' : `Done · ${remainingSeconds} s`}
+            accessibilityLabel="Done"
+            shouldGrow
+            onPress={finishNote}
+          />
+        </>
+      }
+    >
+      <ChoiceChips
+        label="What should they know?"
+        isSingleChoice
+        options={SUGGESTED_HAZARD_NOTES[kind].map((label) => ({ label, value: label }))}
+        values={[note]}
+        onToggle={setNote}
+      />
+      <TextField
+        label="Note (optional)"
+        value={note}
+        maxLength={MAX_TEXT_LENGTH}
+        returnKeyType="done"
+        onFocus={() => setIsTyping(true)}
+        onChangeText={setNote}
+        onSubmitEditing={finishNote}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import type { DriverResponse } from '../../services/api/generated';
+import { joinDetails } from '../../utils/text';
+import { formatJobUnits } from '../../utils/jobLabels';
+import { AppText } from '../ui/AppText';
+import { InitialsAvatar } from '../ui/InitialsAvatar';
+import { Panel } from '../ui/Panel';
+import { StatusBadge } from '../ui/StatusBadge';
+import { getDriverAppearance } from './driverAppearance';
+
+interface DriverCardProps {
+  driver: DriverResponse;
+  nowMs: number;
+  onPress: () => void;
+}
+
+export function DriverCard({ driver, nowMs, onPress }: DriverCardProps): ReactElement {
+  const { name, job } = driver;
+  const details = job
+    ? [
+        joinDetails(`#${job.ticketNumber}`, job.loadDesc),
+        joinDetails(formatJobUnits(job), `To ${job.dropoff}`),
+      ]
+    : ['No job in progress'];
+
+  return (
+    <Panel onPress={onPress} contentStyle={styles.row}>
+      <InitialsAvatar name={name} size={44} />
+      <View style={styles.texts}>
+        <View style={styles.heading}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.texts}>
+            {name}
+          </AppText>
+          <StatusBadge {...getDriverAppearance(driver, nowMs)} />
+        </View>
+        {details.map((detail) => (
+          <AppText key={detail} variant="secondary" color="muted" numberOfLines={1}>
+            {detail}
+          </AppText>
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, gap: spacing.xxs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,41 @@
+import { useState, type ReactElement } from 'react';
+
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDrivers } from '../../hooks/useDrivers';
+import { EmptyDrawing } from '../drawings/EmptyDrawing';
+import { EmptyView } from '../ui/EmptyView';
+import { PagedList } from '../ui/PagedList';
+import { DriverCard } from './DriverCard';
+import { DriverSheet } from './DriverSheet';
+
+export function FleetDriversSection(): ReactElement {
+  const query = useDrivers();
+  const nowMs = useCurrentTime();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const drivers = query.data ?? [];
+  const selectedDriver = drivers.find(({ id }) => id === selectedId);
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        items={[...drivers.filter(({ job }) => job), ...drivers.filter(({ job }) => !job)]}
+        getItemKey={({ id }) => id}
+        renderItem={(driver) => (
+          <DriverCard driver={driver} nowMs={nowMs} onPress={() => setSelectedId(driver.id)} />
+        )}
+        emptyView={
+          <EmptyView
+            drawing={<EmptyDrawing name="waiting" />}
+            title="No drivers yet"
+            message="Drivers join with the company code, and show here once an admin approves them."
+          />
+        }
+      />
+      {selectedDriver && (
+        <DriverSheet driver={selectedDriver} nowMs={nowMs} onClose={() => setSelectedId(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useSyncExternalStore, type ReactElement } from 'react';
+
+import { useServices } from '../../hooks/useServices';
+import { ActionButton } from '../ui/ActionButton';
+import { FlagStrip } from '../ui/FlagStrip';
+
+/** Tells a driver with a job in progress whether dispatch can see where they are. */
+export function PositionSharingNotice(): ReactElement | null {
+  const { device, positionSharing } = useServices();
+  const status = useSyncExternalStore(positionSharing.subscribe, positionSharing.get);
+
+  if (status === 'off') {
+    return null;
+  }
+  if (status === 'sharing') {
+    return (
+      <FlagStrip tone="info" icon="navigate" label="Dispatch sees your position on this job" />
+    );
+  }
+  return (
+    <FlagStrip
+      tone="neutral"
+      icon="location"
+      label="Location is off. Dispatch can’t see where you are."
+      action={
+        <ActionButton variant="text" label="Settings" onPress={device.systemApps.openSettings} />
+      }
+    />
+  );
+}
