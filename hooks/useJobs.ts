@@ -81,7 +81,7 @@ export function useMarkJobViewed(job: JobDetail | undefined): void {
   const isScreenActive = useIsScreenActive();
   const { mutate: markViewed } = useJobMutation<string>(viewJob);
   const isUnseen = job?.allowedActions.includes('accept') && job.firstViewedAt === null;
-  const unseenJobId = isUnseen ? job.id : undefined;
+  const unseenJobId = isUnseen ? job?.id : undefined;
 
   useEffect(() => {
     if (unseenJobId && isOnline && isScreenActive) {

@@ -1,6 +1,7 @@
 import { JOB_STATUS_APPEARANCES } from '../constants/jobs';
 import type { StatusAppearance } from '../constants/theme';
-import type { AttentionReason, JobSummary, RouteState } from '../services/api/generated';
+import type { AttentionReason, JobDetail, JobSummary, RouteState } from '../services/api/generated';
+import { formatCoordinates } from './coordinates';
 import { formatList } from './text';
 
 /** The fields that a list's summary and a job's detail have in common. */
@@ -19,6 +20,10 @@ export function formatJobUnits(
   job: Pick<JobSummary, 'truckUnitNumber' | 'trailerUnitNumber'>,
 ): string {
   return [job.truckUnitNumber, job.trailerUnitNumber].filter(Boolean).join(' + ');
+}
+
+export function formatPickupCoordinates({ pickupLat: lat, pickupLng: lng }: JobDetail): string {
+  return lat === null || lng === null ? '' : formatCoordinates({ lat, lng });
 }
 
 /** "TX permit", "TX or NM permit", "TX and NM permits". */

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../constants/theme';
@@ -9,6 +10,15 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
+
+const SLIDE_ANIMATION = {
+  animationName: {
+    from: { transform: [{ translateY: 80 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: '200ms',
+  animationTimingFunction: 'ease-out',
+} as const;
 
 export interface SheetProps {
   isVisible: boolean;
@@ -53,15 +63,17 @@ function SheetContent({
 }: Omit<BottomSheetProps, 'isVisible'>): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const frame = useSafeAreaFrame();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
   return (
-    <View
+    <Animated.View
       role="dialog"
       aria-label={title}
       style={[
         styles.sheet,
+        !isMotionReduced && SLIDE_ANIMATION,
         {
           maxHeight: frame.height - insets.top - spacing.xl,
           paddingBottom: Math.max(insets.bottom, keyboardHeight),
@@ -89,7 +101,7 @@ function SheetContent({
         </View>
       ) : null}
       {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, type ColorName, type IconName } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { CountBadge } from './CountBadge';
 import { PressableArea } from './PressableArea';
-
-const MAX_BADGE_COUNT = 99;
 
 interface IconButtonProps {
   icon: IconName;
@@ -38,13 +36,9 @@ export function IconButton({
       style={[styles.button, fill && { backgroundColor: colors[fill] }]}
     >
       <AppIcon name={icon} size={24} color={color} />
-      {badgeCount > 0 && (
-        <View style={[styles.badge, { backgroundColor: colors.destructive }]}>
-          <AppText variant="tabLabel" color="onPrimary" maxFontSizeMultiplier={1.2}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </AppText>
-        </View>
-      )}
+      <View style={styles.badge}>
+        <CountBadge count={badgeCount} />
+      </View>
     </PressableArea>
   );
 }
@@ -57,14 +51,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  badge: {
-    position: 'absolute',
-    top: spacing.xs,
-    right: spacing.xs,
-    minWidth: 18,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.xxs,
-    borderRadius: radii.pill,
-    alignItems: 'center',
-  },
+  badge: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

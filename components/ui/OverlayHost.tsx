@@ -1,11 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastData } from 'react-native-toast-message';
 
 import { floatingShadow, radii, sizes, spacing, type Tone } from '../../constants/theme';
+import { useServices } from '../../hooks/useServices';
 import { Notice } from './Notice';
+import { toastRequests } from './toast';
+
+const TOAST_DURATIONS_MS = { success: 2500, error: 5000 };
 
 function renderToast(tone: Tone, { text1, text2 }: ToastData): ReactElement | null {
   return text1 ? (
@@ -23,6 +27,23 @@ const toastConfig: ToastConfig = {
 /** Draws sheets above `children`, and toasts above both. Sheets see only the providers above it. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
+  const { haptics } = useServices().device;
+
+  useEffect(
+    () =>
+      toastRequests.subscribe(({ type, title, message }) => {
+        Toast.show({
+          type,
+          text1: title,
+          text2: message,
+          visibilityTime: TOAST_DURATIONS_MS[type],
+        });
+        AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+        haptics.play(type);
+      }),
+    [haptics],
+  );
+
   return (
     <>
       <Portal.Host>{children}</Portal.Host>

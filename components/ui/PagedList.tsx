@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,6 +28,8 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   skeleton?: ReactNode;
   hasFloatingButton?: boolean;
+  /** The list scrolls to the top when this changes. Pass the search text or filter. */
+  scrollResetKey?: string;
 }
 
 export function PagedList<Item>({
@@ -40,6 +42,7 @@ export function PagedList<Item>({
   header,
   skeleton = <SkeletonList />,
   hasFloatingButton = false,
+  scrollResetKey,
 }: PagedListProps<Item>): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -49,11 +52,17 @@ export function PagedList<Item>({
   const paddingBottom = hasFloatingButton
     ? sizes.floatingButtonClearance
     : spacing.md + insets.bottom;
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   return (
     <>
       <RefreshFailureStrip query={query} />
       <FlashList
+        ref={listRef}
         data={hasData ? items : []}
         renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
         keyExtractor={getItemKey}

@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { isUnavailableError } from '../../services/api/apiError';
 import { ActionButton } from './ActionButton';
 import { ErrorView } from './ErrorView';
 import { FlagStrip } from './FlagStrip';
-import { OfflineView } from './OfflineView';
 import { SkeletonList } from './SkeletonList';
 import { UnavailableView } from './UnavailableView';
 
@@ -37,14 +37,13 @@ export function QueryFallback({
   if (isUnavailableError(query.error)) {
     return <UnavailableView />;
   }
-  if (query.fetchStatus === 'paused') {
-    return <OfflineView onRetry={query.refetch} />;
-  }
   return query.error ? <ErrorView error={query.error} onRetry={query.refetch} /> : skeleton;
 }
 
+/** Hidden while offline, when the offline banner already explains why data is not updating. */
 export function RefreshFailureStrip({ query }: { query: QueryState }): ReactElement | null {
-  if (!hasUsableData(query) || !query.error || query.fetchStatus !== 'idle') {
+  const isOnline = useIsOnline();
+  if (!isOnline || !hasUsableData(query) || !query.error || query.fetchStatus !== 'idle') {
     return null;
   }
   return (

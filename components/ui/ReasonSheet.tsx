@@ -3,18 +3,17 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 
+import { MAX_TEXT_LENGTH } from '../../services/api/generated/rules';
 import { ChipScroller } from './ChipScroller';
 import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
 import { FormTextField } from './FormTextField';
 import { OptionChip } from './OptionChip';
 
-const MAX_REASON_LENGTH = 500;
-
 const reasonSchema = object({
   reason: string()
     .trim()
     .required('Enter a reason.')
-    .max(MAX_REASON_LENGTH, `Keep it under ${MAX_REASON_LENGTH} characters.`),
+    .max(MAX_TEXT_LENGTH, `Keep it under ${MAX_TEXT_LENGTH} characters.`),
 });
 
 interface ReasonSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {

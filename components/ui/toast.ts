@@ -1,24 +1,18 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import { createEmitter } from '../../utils/emitter';
 
-const TOAST_OPTIONS = {
-  success: { feedback: NotificationFeedbackType.Success, durationMs: 2500 },
-  error: { feedback: NotificationFeedbackType.Error, durationMs: 5000 },
-};
-
-function showToast(type: keyof typeof TOAST_OPTIONS, title: string, message?: string): void {
-  const { feedback, durationMs } = TOAST_OPTIONS[type];
-  Toast.show({ type, text1: title, text2: message, visibilityTime: durationMs });
-  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
-  // A device without a vibration motor rejects; the toast is still shown.
-  notificationAsync(feedback).catch(() => undefined);
+export interface ToastRequest {
+  type: 'success' | 'error';
+  title: string;
+  message: string | undefined;
 }
 
+/** `OverlayHost` shows each request, with a haptic and a screen reader announcement. */
+export const toastRequests = createEmitter<ToastRequest>();
+
 export function showSuccessToast(title: string, message?: string): void {
-  showToast('success', title, message);
+  toastRequests.emit({ type: 'success', title, message });
 }
 
 export function showErrorToast(title: string, message?: string): void {
-  showToast('error', title, message);
+  toastRequests.emit({ type: 'error', title, message });
 }

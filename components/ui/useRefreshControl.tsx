@@ -1,4 +1,3 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
@@ -12,8 +11,7 @@ export function useRefreshControl(
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshContent(): Promise<void> {
-    // Offline, a refetch stays pending until the connection returns.
-    setIsRefreshing(onlineManager.isOnline());
+    setIsRefreshing(true);
     try {
       await onRefresh?.();
     } finally {

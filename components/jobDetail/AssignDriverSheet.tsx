@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+
+import { assignJob } from '../../services/api/generated';
+import { formatJobUnits } from '../../utils/jobLabels';
+import { useDriverOptions } from '../jobs/useDriverOptions';
+import { ActionButton } from '../ui/ActionButton';
+import { SelectSheet } from '../ui/SelectSheet';
+import { useJobActionRequest, type JobSheetProps } from './useJobActionRequest';
+
+export function AssignDriverSheet({ job, isVisible, onClose }: JobSheetProps): ReactElement {
+  const [driverId, setDriverId] = useState<string | null>(null);
+  const driverOptions = useDriverOptions();
+  const { send, sheetProps } = useJobActionRequest(() => assignJob(job.id, { driverId }), {
+    successMessage: `#${job.ticketNumber} assigned`,
+    onClose,
+  });
+  const verb = job.driverId ? 'Reassign' : 'Assign';
+  const breakdownMessage = `This load is rolling. Reassigning it releases ${formatJobUnits(job)}, and the driver you choose accepts it again.`;
+
+  return (
+    <SelectSheet
+      {...sheetProps}
+      {...driverOptions}
+      isVisible={isVisible}
+      title={`${verb} #${job.ticketNumber}`}
+      message={job.status === 'in_progress' ? breakdownMessage : undefined}
+      value={driverId}
+      onSelect={setDriverId}
+      footer={
+        <ActionButton
+          label={verb}
+          isBusy={sheetProps.isBusy}
+          isDisabled={driverId === null}
+          shouldGrow
+          onPress={send}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { approveJob, assignJob, cancelJob, type JobDetail } from '../../services/api/generated';
+import { formatMoney } from '../../utils/money';
+import { ConfirmSheet, type ConfirmSheetProps } from '../ui/ConfirmSheet';
+import { useJobActionRequest, type JobSheetProps } from './useJobActionRequest';
+
+export const CONFIRMED_ACTIONS = ['approve', 'unassign', 'cancel'] as const;
+
+type ConfirmedAction = (typeof CONFIRMED_ACTIONS)[number];
+
+interface Confirmation extends Omit<ConfirmSheetProps, 'isVisible' | 'onConfirm' | 'onClose'> {
+  successMessage: string;
+  sendRequest: () => Promise<JobDetail>;
+}
+
+function getConfirmation(action: ConfirmedAction, job: JobDetail): Confirmation {
+  const ticket = `#${job.ticketNumber}`;
+  switch (action) {
+    case 'approve':
+      return {
+        title: job.rate ? `Approve ${ticket} for ${formatMoney(job.rate)}?` : `Approve ${ticket}?`,
+        message:
+          'The ticket is ready to bill and its units are released. It can’t be edited afterward.',
+        confirmLabel: 'Approve',
+        successMessage: `${ticket} approved`,
+        sendRequest: () => approveJob(job.id),
+      };
+    case 'unassign':
+      return {
+        title: `Unassign ${ticket}?`,
+        message: `The job goes back to Open and ${job.driverName ?? 'the driver'} is told.`,
+        confirmLabel: 'Unassign',
+        successMessage: `${ticket} is open again`,
+        sendRequest: () => assignJob(job.id, { driverId: null }),
+      };
+    case 'cancel':
+      return {
+        title: `Cancel ${ticket}?`,
+        message: job.driverName
+          ? `${job.driverName} is told and any units are released. This can’t be undone.`
+          : 'The job moves to the history. This can’t be undone.',
+        confirmLabel: 'Cancel job',
+        cancelLabel: 'Keep job',
+        isDestructive: true,
+        successMessage: `${ticket} cancelled`,
+        sendRequest: () => cancelJob(job.id),
+      };
+  }
+}
+
+export function ConfirmJobActionSheet({
+  action,
+  job,
+  isVisible,
+  onClose,
+}: JobSheetProps & { action: ConfirmedAction }): ReactElement {
+  const { sendRequest, successMessage, ...wording } = getConfirmation(action, job);
+  const { send, sheetProps } = useJobActionRequest(sendRequest, { successMessage, onClose });
+  return <ConfirmSheet {...wording} {...sheetProps} isVisible={isVisible} onConfirm={send} />;
+}

@@ -1,0 +1,81 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { useJob, useMarkJobViewed } from '../../hooks/useJobs';
+import { useJobWithQueue } from '../../hooks/useQueue';
+import { useIsOfficeUser } from '../../hooks/useSession';
+import { AppText } from '../ui/AppText';
+import { DetailHeader } from '../ui/DetailHeader';
+import { IconButton } from '../ui/IconButton';
+import { Panel } from '../ui/Panel';
+import { hasUsableData, QueryView } from '../ui/QueryView';
+import { ScreenContainer } from '../ui/ScreenContainer';
+import { ScrollContent } from '../ui/ScrollContent';
+import { SectionHeading } from '../ui/SectionHeading';
+import { JobWaybillSection } from '../waybill/JobWaybillSection';
+import { JobCrewSection } from './JobCrewSection';
+import { JobFacts } from './JobFacts';
+import { JobNotices } from './JobNotices';
+import { JobSummaryPanel } from './JobSummaryPanel';
+import { JobTimeline } from './JobTimeline';
+import { OfficeJobActions } from './OfficeJobActions';
+
+export function JobDetailScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isOfficeUser = useIsOfficeUser();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const query = useJob(id);
+  const job = useJobWithQueue(hasUsableData(query) ? query.data : undefined, query.dataUpdatedAt);
+  useMarkJobViewed(job);
+
+  const header = (
+    <DetailHeader
+      title={job ? `#${job.ticketNumber}` : 'Job'}
+      subtitle={job?.customer}
+      actions={
+        job &&
+        isOfficeUser && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="More actions"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <ScreenContainer header={header}>
+      <QueryView query={{ ...query, data: job }}>
+        {(loadedJob) => (
+          <>
+            <ScrollContent onRefresh={query.refetch}>
+              <JobNotices job={loadedJob} />
+              <JobSummaryPanel job={loadedJob} />
+              <JobWaybillSection job={loadedJob} />
+              {loadedJob.notes ? (
+                <>
+                  <SectionHeading title="Notes" />
+                  <Panel>
+                    <AppText selectable>{loadedJob.notes}</AppText>
+                  </Panel>
+                </>
+              ) : null}
+              <JobFacts job={loadedJob} />
+              <JobTimeline job={loadedJob} />
+              {isOfficeUser && <JobCrewSection job={loadedJob} />}
+            </ScrollContent>
+            {isOfficeUser && (
+              <OfficeJobActions
+                job={loadedJob}
+                isMenuOpen={isMenuOpen}
+                onCloseMenu={() => setIsMenuOpen(false)}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,43 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { JobDetail } from '../../services/api/generated';
+import type { JobWithQueue } from '../../services/queue/applyQueuedItems';
+import { ActionButton } from '../ui/ActionButton';
+import { Notice } from '../ui/Notice';
+
+export function JobNotices({ job }: { job: JobWithQueue<JobDetail> }): ReactElement {
+  const router = useRouter();
+  return (
+    <>
+      {job.queueState === 'queued' && (
+        <Notice
+          tone="neutral"
+          icon="cloud-upload-outline"
+          message="Saved on this phone. Sends with signal."
+        />
+      )}
+      {(job.queueState === 'failed' || job.queueState === 'rejected') && (
+        <Notice
+          tone="danger"
+          title="The office doesn’t have this yet"
+          message="Your work is still on this phone."
+        >
+          <ActionButton
+            variant="outline"
+            isCompact
+            label="Open upload queue"
+            onPress={() => router.navigate('/queue')}
+          />
+        </Notice>
+      )}
+      {job.status === 'rejected' && (
+        <Notice
+          tone="danger"
+          title={job.closedAt ? 'This ticket was rejected' : 'The waybill needs a correction'}
+          message={job.rejectReason ?? undefined}
+        />
+      )}
+    </>
+  );
+}
