@@ -1,4 +1,8 @@
 from itertools import count
+from uuid import UUID
+
+from winchline.assets.models import Asset
+from winchline.assets.service import put_out_of_service
 
 _unit_numbers = count(100)
 
@@ -47,3 +51,11 @@ async def retire_asset(office_client, asset):
 async def create_preset(driver_client, truck, **overrides):
     body = {"name": "My usual", "truckId": truck["id"]} | overrides
     return (await driver_client.post("/presets", json=body)).raise_for_status().json()
+
+
+async def mark_out_of_service(office_client, asset):
+    """Have the effect of a defect report that says the asset is not safe to operate."""
+    state = office_client.app.state
+    async with state.session_factory.begin() as session:
+        row = await session.get_one(Asset, UUID(asset["id"]))
+        await put_out_of_service(session, row, "Service brakes", state.clock.now())

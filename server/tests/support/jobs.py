@@ -72,3 +72,26 @@ async def create_accepted_job(company, *, driver=None, truck=None, **overrides):
     job = await create_assigned_job(company, driver=driver, **overrides)
     response = await accept_job(driver, job, truck, oversizeAcknowledged=True)
     return response.raise_for_status().json()
+
+
+async def reject_job(office_client, job, reason="The ticket is unreadable", **body):
+    return await post_job_action(office_client, job, "reject", reason=reason, **body)
+
+
+def list_timeline_actions(job):
+    return [entry["action"] for entry in job["timeline"]]
+
+
+def list_ticket_numbers(jobs):
+    return [job["ticketNumber"] for job in jobs]
+
+
+async def get_board_groups(office_client, **params):
+    response = await office_client.get("/board", params=params)
+    return {group["group"]: group for group in response.raise_for_status().json()["groups"]}
+
+
+async def get_attention_reasons(office_client, job):
+    """Return the job's reasons from the Board's Needs attention group, or [] if it is not there."""
+    jobs = (await get_board_groups(office_client))["needs_attention"]["items"]
+    return next((item["attentionReasons"] for item in jobs if item["id"] == job["id"]), [])

@@ -21,6 +21,7 @@ from winchline.assets.service import (
     update_asset,
 )
 from winchline.core.paging import PageParams, fetch_page
+from winchline.core.sorting import build_enum_index
 from winchline.dispatch.fleet_schemas import (
     AssetAssignmentPage,
     AssetCounts,
@@ -40,7 +41,7 @@ _STATUS = case(
     else_=AssetStatus.AVAILABLE.value,
 )
 _SORT_COLUMNS = (
-    case({name: index for index, name in enumerate(AssetType)}, value=Asset.type).label("rank"),
+    build_enum_index(Asset.type, AssetType).label("type_index"),
     func.lower(Asset.unit_number, type_=Asset.unit_number.type).label("unit_key"),
 )
 

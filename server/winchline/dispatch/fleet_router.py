@@ -8,10 +8,10 @@ from winchline.accounts.dependencies import ActiveUser, OfficeUser
 from winchline.assets import service
 from winchline.assets.rules import AssetStatus, AssetType
 from winchline.assets.schemas import AssetCreate, AssetUpdate
-from winchline.assets.search import SearchWords
 from winchline.core.clock import Now
 from winchline.core.database import DatabaseSession
 from winchline.core.paging import PageQuery
+from winchline.core.search import SearchWords
 from winchline.dispatch import fleet
 from winchline.dispatch.fleet_schemas import AssetAssignmentPage, AssetPage, AssetResponse
 

@@ -5,11 +5,11 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from winchline.accounts.dependencies import ActiveUser, DriverUser, OfficeUser
-from winchline.assets.search import SearchWords
 from winchline.core.clock import Now
 from winchline.core.database import DatabaseSession
 from winchline.core.paging import PageQuery
 from winchline.core.rules import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
+from winchline.core.search import SearchWords
 from winchline.dispatch import acceptance, driver_assignment, job_editing, job_lists, review
 from winchline.dispatch.job_detail import load_job_detail
 from winchline.dispatch.schemas import Board, DeclinedJob, JobDetail, JobGroup, JobPage

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, Text, and_, any_, cast, func, select
+from sqlalchemy import ColumnElement, Select, and_, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -14,10 +14,11 @@ from winchline.accounts.dependencies import Member
 from winchline.accounts.models import BlanketPermit, Company
 from winchline.core.errors import NotFoundError
 from winchline.core.paging import PageParams, fetch_page
+from winchline.core.sorting import build_enum_index
 from winchline.jobs.models import Job
 from winchline.jobs.oversize import LEGAL_LIMITS, Dimensions, find_exceeded_limits
 from winchline.jobs.queries import Driver, build_job_search_conditions, is_job_visible
-from winchline.jobs.rules import PermitStatus
+from winchline.jobs.rules import PermitStatus, RouteState
 from winchline.permits.coverage import (
     BlanketTerms,
     Coverage,
@@ -64,14 +65,14 @@ _SUMMARY_COLUMNS = (
     _bundle_dimensions("printed_limits", Permit, "max"),
     _bundle_dimensions("blanket_limits", BlanketPermit, "max"),
 )
-_STATE_NAME = cast(Permit.state, Text).label("state_name")
+_STATE_INDEX = build_enum_index(Permit.state, RouteState).label("state_index")
 _DETAIL_COLUMNS = (
     Permit.blocked_reason,
     Permit.pdf_key,
     Permit.updated_at,
     BlanketPermit.pdf_key.label("blanket_pdf_key"),
     Job.ticket_number,
-    _STATE_NAME,
+    _STATE_INDEX,
     Bundle(
         "job",
         *(column for column in Job.__table__.columns if column.key in PermitJob.model_fields),
@@ -158,7 +159,7 @@ async def load_permit_summaries(
 ) -> defaultdict[UUID, list[PermitSummary]]:
     """Return the permits of the jobs that meet job_condition, by job id."""
     result = await session.execute(
-        _select_summary_rows(user).where(job_condition).order_by(Permit.state)
+        _select_summary_rows(user).where(job_condition).order_by(_STATE_INDEX)
     )
     permits_by_job_id = defaultdict(list)
     for row in result.mappings():
@@ -172,7 +173,7 @@ async def list_job_permits(
     session: AsyncSession, user: Member, job_id: UUID
 ) -> list[PermitResponse]:
     result = await session.execute(
-        _select_detail_rows(user).where(Job.id == job_id).order_by(Permit.state)
+        _select_detail_rows(user).where(Job.id == job_id).order_by(_STATE_INDEX)
     )
     return [_build_response(row, user) for row in result.mappings()]
 
@@ -218,7 +219,7 @@ async def list_permits(
     rows = await fetch_page(
         session,
         statement,
-        sort_columns=[Job.scheduled_at, Job.ticket_number, _STATE_NAME],
+        sort_columns=[Job.scheduled_at, Job.ticket_number, _STATE_INDEX],
         page=page,
         descending=scope is PermitScope.FINISHED,
     )

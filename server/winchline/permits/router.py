@@ -7,12 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from winchline.accounts.company_schemas import BlanketPermitResponse
 from winchline.accounts.dependencies import ActiveUser, AdminUser, OfficeUser
 from winchline.accounts.models import BlanketState
-from winchline.assets.search import SearchWords
 from winchline.core.clock import Now
 from winchline.core.database import DatabaseSession
 from winchline.core.documents import check_pdf
 from winchline.core.paging import PageQuery
 from winchline.core.rules import MAX_MULTIPART_BODY_BYTES
+from winchline.core.search import SearchWords
 from winchline.core.storage import MediaStorage, Storage, generate_media_key
 from winchline.core.uploads import SINGLE_FILE_BODY, read_single_file
 from winchline.jobs.rules import PermitStatus
