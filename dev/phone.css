@@ -24,36 +24,37 @@ body > div[style*='safe-area-inset-top'] {
   font-family: -apple-system, 'Segoe UI', Roboto, Arial, sans-serif;
 }
 
+.system-overlay::before,
+.system-overlay::after,
 .system-overlay > * {
   position: fixed;
   z-index: 10000;
 }
 
-.system-bars {
-  inset: 0;
+/* The clock: the first copy inverts the screen under it, and the second turns the result gray. */
+.system-overlay::before,
+.system-overlay::after {
+  content: '9:41';
+  top: 0;
+  left: 32px;
+  color: white;
+  font-size: 15px;
+  font-weight: 600;
+  line-height: var(--inset-top);
+  mix-blend-mode: difference;
   pointer-events: none;
 }
 
-/* Black on a light screen and white on a dark one. */
-.system-bars::before,
-.system-bars::after {
-  content: '';
-  position: absolute;
-  backdrop-filter: grayscale(1) invert(1) contrast(9);
+.system-overlay::after {
+  mix-blend-mode: saturation;
 }
 
-.system-bars::before {
-  left: 32px;
-  width: 40px;
-  height: var(--inset-top);
-  mask: url('data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" width="40" height="16"><text y="13" font-family="Arial" font-size="15" font-weight="600">9:41</text></svg>')
-    center no-repeat;
-}
-
-.system-bars::after {
+.home-indicator {
   inset: auto 33% calc(var(--inset-bottom) / 4);
   height: 4px;
   border-radius: 2px;
+  background: #8a939b;
+  pointer-events: none;
 }
 
 .system-banner {

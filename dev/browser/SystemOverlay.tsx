@@ -16,7 +16,7 @@ export function SystemOverlay(): ReactElement {
 
   return (
     <div className="system-overlay">
-      <div className="system-bars" aria-hidden />
+      <div className="home-indicator" />
       {banner !== null && (
         // The text is drawn by CSS, so that a test's search for the app's own text cannot match it.
         <button
