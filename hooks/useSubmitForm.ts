@@ -17,14 +17,18 @@ interface SubmitFormOptions<Values extends FieldValues> {
   onSubmit: (values: NoInfer<Values>) => Promise<unknown>;
 }
 
-interface SubmitForm<Values extends FieldValues> {
-  control: Control<Values>;
+export interface SubmitFormState {
   submit: () => void;
-  focusField: (name: FieldPath<Values>) => void;
-  isDirty: boolean;
   isSubmitting: boolean;
+  hasUnsavedChanges: boolean;
   /** A failure of `onSubmit` that belongs to no single field. */
   error: string | undefined;
+}
+
+interface SubmitForm<Values extends FieldValues> extends SubmitFormState {
+  control: Control<Values>;
+  isDirty: boolean;
+  focusField: (name: FieldPath<Values>) => void;
 }
 
 /** A validated form that shows a failure of `onSubmit` and keeps what was typed. */
@@ -38,7 +42,7 @@ export function useSubmitForm<Values extends FieldValues>({
     resolver: yupResolver(schema as AnyObjectSchema),
     defaultValues,
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const validateAndSubmit = form.handleSubmit((values) =>
     onSubmit(values).catch((error) => applyFieldErrors(error, form, fieldByErrorCode)),
   );
@@ -55,6 +59,7 @@ export function useSubmitForm<Values extends FieldValues>({
     submit,
     focusField: form.setFocus,
     isDirty,
+    hasUnsavedChanges: isDirty && !isSubmitting && !isSubmitSuccessful,
     isSubmitting,
     error: errors.root?.message,
   };

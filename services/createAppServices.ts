@@ -5,6 +5,11 @@ import { createHttpClient } from './api/createHttpClient';
 import { registerApiClient } from './api/sendRequest';
 import { createAppearanceSetting, type AppearanceSetting } from './createAppearanceSetting';
 import type { DeviceServices } from './device/deviceServices';
+import { removePdfsOnUserChange } from './permits/permitPdfs';
+import {
+  createPositionSharing,
+  type PositionSharing,
+} from './positionSharing/createPositionSharing';
 import { createQueryClient } from './queries/createQueryClient';
 import { persistQueryCache } from './queries/persistQueryCache';
 import { createBiometricLock, type BiometricLock } from './session/createBiometricLock';
@@ -20,6 +25,7 @@ export interface AppDependencies {
 export interface AppServices extends AppDependencies, SyncServices {
   appearance: AppearanceSetting;
   biometricLock: BiometricLock;
+  positionSharing: PositionSharing;
   queryClient: QueryClient;
   session: Session;
   /** Loads the saved session and its user's saved data. It can be called more than once. */
@@ -35,6 +41,7 @@ export function createAppServices({ device, apiUrl }: AppDependencies): AppServi
   // This subscribes to the session first, so that later subscribers never see another user's data.
   const waitForSavedQueries = persistQueryCache(queryClient, session, device.storage);
   const syncServices = createSync({ apiUrl, device, queryClient, session, waitForSavedQueries });
+  removePdfsOnUserChange(device.files, session);
 
   return {
     ...syncServices,
@@ -42,6 +49,7 @@ export function createAppServices({ device, apiUrl }: AppDependencies): AppServi
     appearance: createAppearanceSetting(device.storage),
     biometricLock,
     device,
+    positionSharing: createPositionSharing({ device, queryClient, session, ...syncServices }),
     queryClient,
     session,
     restore: () => session.restore().then(waitForSavedQueries),

@@ -12,7 +12,7 @@ import {
 
 const INVALID_PHONE_MESSAGE = 'Enter a phone number, such as (432) 555-0142.';
 
-function createNameSchema(requiredMessage: string): StringSchema<string> {
+export function createNameSchema(requiredMessage: string): StringSchema<string> {
   return string()
     .trim()
     .required(requiredMessage)

@@ -32,14 +32,6 @@ export const NEW_PASSWORD_FIELD_PROPS = {
   hint: `At least ${MIN_PASSWORD_LENGTH} characters`,
 } satisfies TextFieldProps;
 
-export const COMPANY_NAME_FIELD_PROPS = {
-  label: 'Company name',
-  icon: 'business-outline',
-  autoCapitalize: 'words',
-  autoComplete: 'organization',
-  autoCorrect: false,
-} satisfies TextFieldProps;
-
 /** Makes the return key move to the next field without closing the keyboard. */
 export function getNextKeyProps(focusNextField: () => void): Partial<TextFieldProps> {
   return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { TABS } from '../../constants/tabs';
 import { useAccessLevel } from '../../hooks/useSession';
 import { canOpenRoute } from '../../utils/access';
+import { BiometricOfferSheet } from '../auth/BiometricOfferSheet';
 import { renderGuardedRoute } from './RouteGuard';
 import { TabBar } from './TabBar';
 
@@ -12,14 +13,17 @@ export function TabsLayout(): ReactElement {
   const tabs = TABS.filter((tab) => canOpenRoute(accessLevel, tab.routeName));
 
   return (
-    <Tabs
-      screenLayout={renderGuardedRoute}
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
-    >
-      {tabs.map((tab) => (
-        <Tabs.Screen key={tab.routeName} name={tab.routeName} />
-      ))}
-    </Tabs>
+    <>
+      <Tabs
+        screenLayout={renderGuardedRoute}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+      >
+        {tabs.map((tab) => (
+          <Tabs.Screen key={tab.routeName} name={tab.routeName} />
+        ))}
+      </Tabs>
+      <BiometricOfferSheet />
+    </>
   );
 }

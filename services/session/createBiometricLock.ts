@@ -1,5 +1,7 @@
+import { createEmitter } from '../../utils/emitter';
 import type { Biometrics } from '../device/biometrics';
 import type { KeyValueStorage } from '../device/keyValueStorage';
+import type { Unsubscribe } from '../device/subscription';
 
 const MAX_FAILED_PROMPTS = 3;
 const FAILURE_COUNT_KEY = 'biometricLock.failureCount';
@@ -11,6 +13,8 @@ export type UnlockResult = 'success' | 'failed' | 'cancelled' | 'passwordRequire
 export interface BiometricLock {
   getPreference(userId: string): BiometricPreference;
   setPreference(userId: string, preference: BiometricPreference): void;
+  /** The listener is called when a preference changes. */
+  subscribe(listener: () => void): Unsubscribe;
   authenticate(): Promise<UnlockResult>;
   resetFailureCount(): void;
 }
@@ -19,6 +23,7 @@ export function createBiometricLock(
   biometrics: Biometrics,
   storage: KeyValueStorage,
 ): BiometricLock {
+  const preferenceChanges = createEmitter();
   const getPreferenceKey = (userId: string): string => `biometricLock.preference.${userId}`;
   // The count is stored, so that restarting the app does not grant more attempts.
   const getFailureCount = (): number => Number(storage.getString(FAILURE_COUNT_KEY));
@@ -41,7 +46,11 @@ export function createBiometricLock(
   return {
     getPreference: (userId) =>
       (storage.getString(getPreferenceKey(userId)) ?? 'undecided') as BiometricPreference,
-    setPreference: (userId, preference) => storage.setString(getPreferenceKey(userId), preference),
+    setPreference(userId, preference) {
+      storage.setString(getPreferenceKey(userId), preference);
+      preferenceChanges.emit();
+    },
+    subscribe: preferenceChanges.subscribe,
     authenticate,
     resetFailureCount: () => storage.remove(FAILURE_COUNT_KEY),
   };

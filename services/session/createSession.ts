@@ -3,7 +3,12 @@ import { createObservableValue } from '../../utils/observableValue';
 import { ApiError, hasErrorStatus } from '../api/apiError';
 import type { ApiCredentials } from '../api/createApiClient';
 import * as api from '../api/generated';
-import type { SignInRequest, SessionResponse, UserResponse } from '../api/generated';
+import type {
+  PasswordChangeRequest,
+  SignInRequest,
+  SessionResponse,
+  UserResponse,
+} from '../api/generated';
 import type { SecureStore } from '../device/secureStore';
 import type { Unsubscribe } from '../device/subscription';
 import type { BiometricLock } from './createBiometricLock';
@@ -23,6 +28,7 @@ export interface Session extends ApiCredentials {
   /** Loads the saved session, with no network. Rejects while the secure store is unreadable. */
   restore(): Promise<void>;
   signIn(credentials: SignInRequest): Promise<void>;
+  changePassword(passwords: PasswordChangeRequest): Promise<void>;
   /** Switches to the session that an operation such as sign-up or joining a company returned. */
   adopt(response: SessionResponse): Promise<void>;
   unlock(): void;
@@ -49,6 +55,7 @@ export function createSession(secureStore: SecureStore, biometricLock: Biometric
   const state = createObservableValue<SessionState>({ status: 'loading', ...ANONYMOUS_STATE });
   let record: SessionRecord | null = null;
   let isLocked = false;
+  let isChangingPassword = false;
   const refreshesByToken = new Map<string, Promise<void>>();
 
   function requireRecord(): SessionRecord {
@@ -92,10 +99,24 @@ export function createSession(secureStore: SecureStore, biometricLock: Biometric
     return saveRecord(createSessionRecord(response));
   }
 
+  async function changePassword(passwords: PasswordChangeRequest): Promise<void> {
+    isChangingPassword = true;
+    try {
+      await adopt(await api.changePassword(passwords));
+    } finally {
+      isChangingPassword = false;
+    }
+  }
+
+  // A password change revokes the refresh token before its response delivers the replacement.
+  function isSessionRevoked(refreshError: unknown): boolean {
+    return hasErrorStatus(refreshError, 401) && !isChangingPassword;
+  }
+
   async function exchangeRefreshToken(refreshToken: string): Promise<void> {
     const response = await api
       .refreshSession({ refreshToken }, { isAnonymous: true })
-      .catch((error) => (hasErrorStatus(error, 401) ? null : Promise.reject(error)));
+      .catch((error) => (isSessionRevoked(error) ? null : Promise.reject(error)));
     // A sign-out or sign-in during the request takes precedence over its result.
     if (record?.refreshToken === refreshToken) {
       await saveRecord(response && createSessionRecord(response));
@@ -142,6 +163,7 @@ export function createSession(secureStore: SecureStore, biometricLock: Biometric
     refreshAccessToken,
     restore,
     adopt,
+    changePassword,
     updateUser,
     reloadUser: async () => updateUser(await api.getMe()),
     signIn: async (credentials) => adopt(await api.signIn(credentials, { isAnonymous: true })),

@@ -1,0 +1,1 @@
+export { BlanketPermitScreen as default } from '../../../../components/permits/BlanketPermitScreen';

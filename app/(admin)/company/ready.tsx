@@ -1,0 +1,1 @@
+export { CompanyReadyScreen as default } from '../../../components/company/CompanyReadyScreen';

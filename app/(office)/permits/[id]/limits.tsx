@@ -1,0 +1,1 @@
+export { PermitLimitsScreen as default } from '../../../../components/permits/PermitLimitsScreen';

@@ -1,0 +1,1 @@
+export { PermitScreen as default } from '../../../../components/permits/PermitScreen';

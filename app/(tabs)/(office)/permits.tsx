@@ -1,0 +1,1 @@
+export { PermitsScreen as default } from '../../../components/permits/PermitsScreen';
