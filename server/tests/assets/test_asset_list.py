@@ -26,6 +26,7 @@ async def fleet(company):
         ({"status": "in_use"}, ["T-410"]),
         ({"status": "available", "isOutOfService": False}, ["t-409", "F-22"]),
         ({"search": "t-41"}, ["T-410", "T-417"]),
+        ({"search": "t410"}, ["T-410"]),
         ({"search": "%"}, []),
     ],
 )

@@ -125,7 +125,8 @@ async def accept_job(
 ) -> None:
     key = {"job_id": job.id, "driver_id": driver.id, "client_id": request.client_id or uuid4()}
     # Check client_id before job.status: a retry can arrive after the first request changed it.
-    if job.driver_id == driver.id and await session.get(JobAcceptance, key):
+    is_repeat = await session.get(JobAcceptance, key) is not None
+    if is_repeat and job.driver_id == driver.id:
         return
     check_driver_has_job(job, driver)
     check_job_action(job, JobAction.ACCEPT)

@@ -1,12 +1,13 @@
 """Assets together with the jobs that hold them."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, case, func, select
+from sqlalchemy import ColumnElement, Select, and_, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from winchline.accounts.dependencies import Member
@@ -33,6 +34,8 @@ from winchline.jobs.models import AssetAssignment, Job
 from winchline.jobs.queries import Driver, is_job_visible
 from winchline.jobs.transitions import SIGNED_STATUSES
 
+_PUNCTUATION_PATTERN = "[ #.-]"
+
 _IS_OPEN = AssetAssignment.end_at.is_(None)
 _IS_OUT_OF_SERVICE = Asset.out_of_service_at.is_not(None)
 _STATUS = case(
@@ -52,6 +55,16 @@ class AssetFilters:
     statuses: Sequence[AssetStatus]
     is_out_of_service: bool | None
     search_words: Sequence[str]
+
+
+def _has_status(*statuses: AssetStatus) -> ColumnElement[bool]:
+    return _STATUS.in_(statuses)
+
+
+def _matches_unit_number(word: str) -> ColumnElement[bool]:
+    """Ignore punctuation, so that "t410" finds T-410."""
+    unit_number = Asset.unit_number.regexp_replace(_PUNCTUATION_PATTERN, "", flags="g")
+    return unit_number.icontains(re.sub(_PUNCTUATION_PATTERN, "", word), autoescape=True)
 
 
 def _select_fleet(user: Member) -> Select[Asset]:
@@ -100,11 +113,11 @@ async def _build_responses(
 
 
 async def _count_assets(session: AsyncSession, user: Member) -> AssetCounts:
-    conditions = {
-        "available": and_(AssetStatus.AVAILABLE.value == _STATUS, ~_IS_OUT_OF_SERVICE),
-        "in_use": AssetStatus.IN_USE.value == _STATUS,
+    conditions: dict[str, ColumnElement[bool]] = {
+        "available": and_(_has_status(AssetStatus.AVAILABLE), ~_IS_OUT_OF_SERVICE),
+        "in_use": _has_status(AssetStatus.IN_USE),
         "out_of_service": and_(_IS_OUT_OF_SERVICE, ~Asset.is_retired),
-        "retired": AssetStatus.RETIRED.value == _STATUS,
+        "retired": _has_status(AssetStatus.RETIRED),
     }
     counts = [func.count().filter(condition).label(name) for name, condition in conditions.items()]
     result = await session.execute(_select_fleet(user).with_only_columns(*counts))
@@ -114,13 +127,11 @@ async def _count_assets(session: AsyncSession, user: Member) -> AssetCounts:
 async def list_assets(
     session: AsyncSession, user: Member, filters: AssetFilters, page: PageParams
 ) -> AssetPage:
-    conditions = [
-        Asset.unit_number.icontains(word, autoescape=True) for word in filters.search_words
-    ]
+    conditions = [_matches_unit_number(word) for word in filters.search_words]
     if filters.types:
         conditions.append(Asset.type.in_(filters.types))
     if filters.statuses:
-        conditions.append(_STATUS.in_(filters.statuses))
+        conditions.append(_has_status(*filters.statuses))
     if filters.is_out_of_service is not None:
         conditions.append(_IS_OUT_OF_SERVICE.is_(filters.is_out_of_service))
     statement = _select_asset_rows(user).where(*conditions)

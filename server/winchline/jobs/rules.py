@@ -6,6 +6,8 @@ from winchline.jobs.oversize import DIMENSION_TOLERANCE, LEGAL_LIMITS
 
 FIRST_TICKET_NUMBER = 1001
 MAX_RIG_MOVE_JOB_COUNT = 100
+# The longest range of scheduled dates that Analytics or an export can select.
+MAX_RANGE_DAY_COUNT = 3_660
 
 
 class JobStatus(StrEnum):
@@ -58,4 +60,5 @@ CLIENT_RULES: dict[str, object] = {
     "LEGAL_LIMITS": {to_camel(name): limit for name, limit in LEGAL_LIMITS._asdict().items()},
     "DIMENSION_TOLERANCE": DIMENSION_TOLERANCE,
     "MAX_RIG_MOVE_JOB_COUNT": MAX_RIG_MOVE_JOB_COUNT,
+    "MAX_RANGE_DAY_COUNT": MAX_RANGE_DAY_COUNT,
 }

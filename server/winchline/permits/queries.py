@@ -66,7 +66,7 @@ _SUMMARY_COLUMNS = (
     _bundle_dimensions("blanket_limits", BlanketPermit, "max"),
 )
 _STATE_INDEX = build_enum_index(Permit.state, RouteState).label("state_index")
-_DETAIL_COLUMNS = (
+_DETAIL_COLUMNS: tuple[Any, ...] = (
     Permit.blocked_reason,
     Permit.pdf_key,
     Permit.updated_at,
