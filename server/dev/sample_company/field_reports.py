@@ -39,7 +39,7 @@ HAZARDS = (
     (
         WHITAKER,
         48,
-        HazardRequest(kind=HazardKind.CLOSURE, lat=31.843, lng=-103.42, note="CR 300 washed out"),
+        HazardRequest(kind=HazardKind.CLOSURE, lat=31.85, lng=-103.28, note="CR 300 washed out"),
     ),
     (
         SUTTON,

@@ -2,9 +2,11 @@
 
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 from io import BytesIO
 
 from PIL import ImageOps
+from PIL.Image import DecompressionBombError
 from PIL.JpegImagePlugin import JpegImageFile
 
 from winchline.core.errors import InvalidInputError
@@ -48,9 +50,12 @@ def _render_thumbnail(content: bytes) -> bytes:
             # Draft mode decodes at down to 1/8 scale and still reads every block of the file.
             image.draft(None, _DRAFT_SIZE_PX)
             image.thumbnail(THUMBNAIL_SIZE_PX)
-            thumbnail = ImageOps.exif_transpose(image).convert("RGB")
-    except (OSError, SyntaxError, ValueError) as error:
-        raise InvalidPhotoError(f"photo is not a whole JPEG: {error}") from error
+            thumbnail = image.convert("RGB")
+    except (OSError, SyntaxError, ValueError, DecompressionBombError) as error:
+        raise InvalidPhotoError(f"photo cannot be decoded as JPEG: {error}") from error
+    # Pillow raises arbitrary exception types on damaged EXIF data, which leaves the photo usable.
+    with suppress(Exception):
+        ImageOps.exif_transpose(thumbnail, in_place=True)
     output = BytesIO()
     thumbnail.save(output, "JPEG")
     return output.getvalue()

@@ -75,6 +75,7 @@ class SafetyReportSummary(Schema):
     asset_id: UUID | None
     unit_number: str | None
     is_out_of_service: bool = Field(description="Whether the reported unit is out of service now")
+    catalog_version: int
     answers: Answers
     photos: list[SafetyPhotoResponse]
     missing_photo_ids: list[UUID]
@@ -85,7 +86,6 @@ class SafetyReportSummary(Schema):
 
 
 class SafetyReportResponse(SafetyReportSummary):
-    catalog_version: int
     questions: list[SafetyQuestion] = Field(description="As asked in catalogVersion")
 
 

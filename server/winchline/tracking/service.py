@@ -40,7 +40,7 @@ async def update_position(
     session: AsyncSession, driver: Member, request: PositionRequest, *, now: datetime
 ) -> None:
     # FOR SHARE waits for a request that is ending the job, so no position follows its deletion.
-    jobs = _select_job_ids_in_progress([driver.id]).limit(1).with_for_update(read=True)
+    jobs = _select_job_ids_in_progress([driver.id]).order_by(Job.id).with_for_update(read=True)
     if await session.scalar(jobs) is None:
         raise NoJobInProgressError(f"driver_id={driver.id} has no job with status=in_progress")
     position = {"lat": request.lat, "lng": request.lng, "recorded_at": now}
