@@ -52,7 +52,7 @@ async def test_content_that_is_not_a_whole_jpeg_is_refused(content):
 
 @pytest.mark.parametrize("edge_px", [5_001, 65_000])
 async def test_enormous_image_is_refused_from_its_header(edge_px):
-    with pytest.raises(InvalidPhotoError, match=r"expected at most|exceeds limit"):
+    with pytest.raises(InvalidPhotoError, match=r"samples; expected|exceeds limit"):
         await create_thumbnail(declare_size(make_jpeg(), edge_px, edge_px))
 
 

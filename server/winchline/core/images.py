@@ -33,10 +33,10 @@ class InvalidPhotoError(InvalidInputError):
 
 def _check_decoding_cost(image: JpegImageFile, content: bytes) -> None:
     sample_count = image.width * image.height * len(image.getbands())
-    if sample_count > MAX_SAMPLE_COUNT:
+    if not 1 <= sample_count <= MAX_SAMPLE_COUNT:
         raise InvalidPhotoError(
             f"photo of {image.width}x{image.height} px has {sample_count} samples; "
-            f"expected at most {MAX_SAMPLE_COUNT}"
+            f"expected 1 to {MAX_SAMPLE_COUNT}"
         )
     scan_count = content.count(_START_OF_SCAN_MARKER)
     if scan_count > MAX_SCAN_COUNT:
