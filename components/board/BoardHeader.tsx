@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useIsLive } from '../../hooks/useIsLive';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useUnreviewedReportCount } from '../../hooks/useSafetyReports';
 import { useCurrentUser } from '../../hooks/useSession';
 import { joinDetails } from '../../utils/text';
 import { IconButton } from '../ui/IconButton';
@@ -11,6 +12,7 @@ import { TabHeader } from '../ui/TabHeader';
 export function BoardHeader(): ReactElement {
   const router = useRouter();
   const { companyName } = useCurrentUser();
+  const unreviewedReportCount = useUnreviewedReportCount();
   const isOnline = useIsOnline();
   const socketStatus = useIsLive() ? 'Live' : 'Connecting…';
 
@@ -28,6 +30,7 @@ export function BoardHeader(): ReactElement {
           <IconButton
             icon="shield-checkmark-outline"
             label="Safety reports"
+            badgeCount={unreviewedReportCount}
             onPress={() => router.navigate('/safety-reports')}
           />
         </>

@@ -1,16 +1,19 @@
 import { useState, type ReactElement } from 'react';
 
+import { useJobMutation } from '../../hooks/useJobs';
 import { assignJob } from '../../services/api/generated';
 import { formatJobUnits } from '../../utils/jobLabels';
 import { useDriverOptions } from '../jobs/useDriverOptions';
 import { ActionButton } from '../ui/ActionButton';
 import { SelectSheet } from '../ui/SelectSheet';
-import { useJobActionRequest, type JobSheetProps } from './useJobActionRequest';
+import { useSheetMutation } from '../ui/useSheetMutation';
+import type { JobSheetProps } from './jobSheetProps';
 
 export function AssignDriverSheet({ job, isVisible, onClose }: JobSheetProps): ReactElement {
   const [driverId, setDriverId] = useState<string | null>(null);
   const driverOptions = useDriverOptions();
-  const { send, sheetProps } = useJobActionRequest(() => assignJob(job.id, { driverId }), {
+  const { send, sheetProps } = useSheetMutation({
+    mutation: useJobMutation(() => assignJob(job.id, { driverId })),
     successMessage: `#${job.ticketNumber} assigned`,
     onClose,
   });

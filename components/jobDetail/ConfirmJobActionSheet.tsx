@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { useJobMutation } from '../../hooks/useJobs';
 import { approveJob, assignJob, cancelJob, type JobDetail } from '../../services/api/generated';
 import { formatMoney } from '../../utils/money';
 import { ConfirmSheet, type ConfirmSheetProps } from '../ui/ConfirmSheet';
-import { useJobActionRequest, type JobSheetProps } from './useJobActionRequest';
+import { useSheetMutation } from '../ui/useSheetMutation';
+import type { JobSheetProps } from './jobSheetProps';
 
 export const CONFIRMED_ACTIONS = ['approve', 'unassign', 'cancel'] as const;
 
@@ -56,6 +58,10 @@ export function ConfirmJobActionSheet({
   onClose,
 }: JobSheetProps & { action: ConfirmedAction }): ReactElement {
   const { sendRequest, successMessage, ...wording } = getConfirmation(action, job);
-  const { send, sheetProps } = useJobActionRequest(sendRequest, { successMessage, onClose });
+  const { send, sheetProps } = useSheetMutation({
+    mutation: useJobMutation(sendRequest),
+    successMessage,
+    onClose,
+  });
   return <ConfirmSheet {...wording} {...sheetProps} isVisible={isVisible} onConfirm={send} />;
 }

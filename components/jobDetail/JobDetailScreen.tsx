@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useJob, useMarkJobViewed } from '../../hooks/useJobs';
 import { useJobWithQueue } from '../../hooks/useQueue';
 import { useIsOfficeUser } from '../../hooks/useSession';
+import { JobPermitsSection } from '../permits/JobPermitsSection';
 import { AppText } from '../ui/AppText';
 import { DetailHeader } from '../ui/DetailHeader';
 import { IconButton } from '../ui/IconButton';
@@ -54,6 +55,7 @@ export function JobDetailScreen(): ReactElement {
               <JobNotices job={loadedJob} />
               <JobSummaryPanel job={loadedJob} />
               <JobWaybillSection job={loadedJob} />
+              <JobPermitsSection job={loadedJob} />
               {loadedJob.notes ? (
                 <>
                   <SectionHeading title="Notes" />

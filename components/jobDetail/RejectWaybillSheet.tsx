@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
+import { useJobMutation } from '../../hooks/useJobs';
 import { rejectJob } from '../../services/api/generated';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { ReasonSheet } from '../ui/ReasonSheet';
-import { useJobActionRequest, type JobSheetProps } from './useJobActionRequest';
+import { useSheetMutation } from '../ui/useSheetMutation';
+import type { JobSheetProps } from './jobSheetProps';
 
 const COMMON_REASONS = [
   'Photo is unreadable',
@@ -27,13 +29,11 @@ export function RejectWaybillSheet({
 }: RejectWaybillSheetProps): ReactElement {
   const [isCloseSelected, setIsCloseSelected] = useState(false);
   const shouldCloseJob = isCloseSelected || !canReturn;
-  const { send, sheetProps } = useJobActionRequest(
-    (reason: string) => rejectJob(job.id, { reason, shouldCloseJob }),
-    {
-      successMessage: `#${job.ticketNumber} ${shouldCloseJob ? 'closed' : 'sent back to the driver'}`,
-      onClose,
-    },
-  );
+  const { send, sheetProps } = useSheetMutation({
+    mutation: useJobMutation((reason: string) => rejectJob(job.id, { reason, shouldCloseJob })),
+    successMessage: `#${job.ticketNumber} ${shouldCloseJob ? 'closed' : 'sent back to the driver'}`,
+    onClose,
+  });
 
   return (
     <ReasonSheet

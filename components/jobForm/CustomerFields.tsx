@@ -6,7 +6,7 @@ import { ParsedTextField } from '../measurements/ParsedTextField';
 import { ColumnRow } from '../ui/ColumnRow';
 import { FormTextField } from '../ui/FormTextField';
 import { Panel } from '../ui/Panel';
-import type { JobFieldsProps } from './jobFormControl';
+import type { JobFieldsProps } from './jobFieldsProps';
 import { SuggestedTextField } from './SuggestedTextField';
 
 export function CustomerFields({ control }: JobFieldsProps): ReactElement {

@@ -9,7 +9,7 @@ import { FormTextField } from '../ui/FormTextField';
 import { Panel } from '../ui/Panel';
 import { SelectField } from '../ui/SelectField';
 import { TimeField } from '../ui/TimeField';
-import type { JobFieldsProps } from './jobFormControl';
+import type { JobFieldsProps } from './jobFieldsProps';
 
 const NO_DRIVER_OPTION = { value: null, label: 'No driver yet', description: 'The job stays open' };
 

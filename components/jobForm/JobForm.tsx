@@ -8,7 +8,7 @@ import { FormContainer } from '../ui/FormContainer';
 import { SectionHeading } from '../ui/SectionHeading';
 import { CustomerFields } from './CustomerFields';
 import { DispatchFields } from './DispatchFields';
-import type { JobFieldsProps } from './jobFormControl';
+import type { JobFieldsProps } from './jobFieldsProps';
 import { LoadFields } from './LoadFields';
 import { RouteFields } from './RouteFields';
 

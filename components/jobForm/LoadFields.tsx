@@ -12,7 +12,7 @@ import { ColumnRow } from '../ui/ColumnRow';
 import { FormTextField } from '../ui/FormTextField';
 import { Panel } from '../ui/Panel';
 import { SwitchRow } from '../ui/SwitchRow';
-import type { JobFieldsProps } from './jobFormControl';
+import type { JobFieldsProps } from './jobFieldsProps';
 import { OversizeNotice } from './OversizeNotice';
 
 export function LoadFields({ control, job }: JobFieldsProps & { job?: JobDetail }): ReactElement {

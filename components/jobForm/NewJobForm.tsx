@@ -31,7 +31,7 @@ export function NewJobForm({ timeZone, sourceJob }: NewJobFormProps): ReactEleme
   // One id for every attempt, so that a retry after a lost response creates nothing twice.
   const [clientId] = useState(() => createUuid());
   const mutation = useJobMutation<JobCreate>(createJob);
-  const { control, submit, isDirty, isSubmitting, error } = useSubmitForm({
+  const { control, submit, hasUnsavedChanges, isSubmitting, error } = useSubmitForm({
     schema: jobFormSchema,
     defaultValues: sourceJob
       ? getDuplicateJobValues(sourceJob, timeZone)
@@ -39,7 +39,7 @@ export function NewJobForm({ timeZone, sourceJob }: NewJobFormProps): ReactEleme
     fieldByErrorCode: { driver_unavailable: 'driverId' },
     onSubmit: saveJobs,
   });
-  const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
+  const { discardSheet } = useDiscardGuard(hasUnsavedChanges);
   const count = parseJobCount(useWatch({ control, name: 'count' })).value ?? 1;
 
   async function saveJobs(values: JobFormValues): Promise<void> {
@@ -58,7 +58,6 @@ export function NewJobForm({ timeZone, sourceJob }: NewJobFormProps): ReactEleme
       showSuccessToast('Job created');
     }
 
-    allowLeaving();
     if (count > 1) {
       router.dismissTo('/board');
     } else {
@@ -84,7 +83,7 @@ export function NewJobForm({ timeZone, sourceJob }: NewJobFormProps): ReactEleme
                 control={control}
                 name="count"
                 label="Number of loads"
-                hint="Each load gets its own ticket with the details below."
+                hint="Each load gets its own ticket."
                 keyboardType="number-pad"
                 selectTextOnFocus
               />

@@ -7,7 +7,7 @@ import { parseCoordinates } from '../../utils/typedCoordinates';
 import { ActionButton } from '../ui/ActionButton';
 import { FormTextField } from '../ui/FormTextField';
 import { Notice } from '../ui/Notice';
-import type { JobFieldsProps } from './jobFormControl';
+import type { JobFieldsProps } from './jobFieldsProps';
 
 type PositionStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
 

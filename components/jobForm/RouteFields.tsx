@@ -7,7 +7,7 @@ import { RouteState } from '../../services/api/generated';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Panel } from '../ui/Panel';
 import { Separator } from '../ui/Separator';
-import type { JobFieldsProps } from './jobFormControl';
+import type { JobFieldsProps } from './jobFieldsProps';
 import { PickupCoordinatesField } from './PickupCoordinatesField';
 import { SuggestedTextField } from './SuggestedTextField';
 

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { ChipScroller } from '../ui/ChipScroller';
 import { FormTextField } from '../ui/FormTextField';
 import { OptionChip } from '../ui/OptionChip';
-import type { JobFieldsProps } from './jobFormControl';
+import type { JobFieldsProps } from './jobFieldsProps';
 
 const MAX_SUGGESTION_COUNT = 8;
 

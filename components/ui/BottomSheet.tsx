@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../constants/theme';
@@ -11,14 +11,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 
-const SLIDE_ANIMATION = {
-  animationName: {
-    from: { transform: [{ translateY: 80 }] },
-    to: { transform: [{ translateY: 0 }] },
-  },
-  animationDuration: '200ms',
-  animationTimingFunction: 'ease-out',
-} as const;
+const ENTERING_ANIMATION = FadeInDown.duration(200);
 
 export interface SheetProps {
   isVisible: boolean;
@@ -63,7 +56,6 @@ function SheetContent({
 }: Omit<BottomSheetProps, 'isVisible'>): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const frame = useSafeAreaFrame();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
@@ -71,9 +63,9 @@ function SheetContent({
     <Animated.View
       role="dialog"
       aria-label={title}
+      entering={ENTERING_ANIMATION}
       style={[
         styles.sheet,
-        !isMotionReduced && SLIDE_ANIMATION,
         {
           maxHeight: frame.height - insets.top - spacing.xl,
           paddingBottom: Math.max(insets.bottom, keyboardHeight),

@@ -60,7 +60,7 @@ export function HeaderBar({
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 64, paddingHorizontal: spacing.xs },
-  titles: { flex: 1, paddingVertical: spacing.md },
-  titlesAtMargin: { paddingHorizontal: spacing.md },
+  titles: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.md },
+  titlesAtMargin: { paddingLeft: spacing.md },
   extension: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.sm },
 });

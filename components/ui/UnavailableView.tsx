@@ -10,7 +10,7 @@ export function UnavailableView(props: Partial<EmptyViewProps>): ReactElement {
     <EmptyView
       drawing={<EmptyDrawing name="unavailable" />}
       title="No longer available"
-      message="It was removed, or you don’t have access to it."
+      message="It may have been removed or reassigned, or it isn’t shared with you."
       action={{ label: 'Close', variant: 'outline', onPress: goBack }}
       {...props}
     />
