@@ -27,16 +27,12 @@ function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
 }
 
 export default function createAppConfig(): ExpoConfig {
-  const {
-    NODE_ENV,
-    EXPO_PUBLIC_API_URL,
-    ANDROID_MAPS_API_KEY,
-    APP_ID = 'com.winchline.app',
-    APP_BUILD_NUMBER = '1',
-  } = process.env;
-  if (NODE_ENV === 'production') {
-    checkReleaseApiUrl(EXPO_PUBLIC_API_URL);
+  if (process.env.NODE_ENV === 'production') {
+    checkReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
   }
+  const appId = process.env.APP_ID ?? 'com.winchline.app';
+  const buildNumber = process.env.APP_BUILD_NUMBER ?? '1';
+  const androidMapsKey = process.env.ANDROID_MAPS_API_KEY;
 
   return withoutPushEntitlement({
     name: 'Winchline',
@@ -49,13 +45,13 @@ export default function createAppConfig(): ExpoConfig {
     primaryColor: BRAND_COLOR,
     icon: './assets/icon.png',
     ios: {
-      bundleIdentifier: APP_ID,
-      buildNumber: APP_BUILD_NUMBER,
+      bundleIdentifier: appId,
+      buildNumber,
       config: { usesNonExemptEncryption: false },
     },
     android: {
-      package: APP_ID,
-      versionCode: Number(APP_BUILD_NUMBER),
+      package: appId,
+      versionCode: Number(buildNumber),
       // A backup restored to another phone would send this phone's upload queue again.
       allowBackup: false,
       adaptiveIcon: {
@@ -71,7 +67,7 @@ export default function createAppConfig(): ExpoConfig {
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },
-    extra: { hasAndroidMapsKey: Boolean(ANDROID_MAPS_API_KEY) },
+    extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
     plugins: [
       ['expo-router', { sitemap: false }],
       'expo-background-task',
@@ -102,7 +98,7 @@ export default function createAppConfig(): ExpoConfig {
           androidForegroundServiceIcon: './assets/notification-icon.png',
         },
       ],
-      ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
+      ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     ],
   });
 }

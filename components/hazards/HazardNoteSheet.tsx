@@ -45,9 +45,7 @@ export function HazardNoteSheet({ kind, onFinish, onUndo }: HazardNoteSheetProps
       isVisible
       title={`${HAZARD_KINDS[kind].label} ${isOnline ? 'posted' : 'saved'}`}
       message={
-        isOnline
-          ? 'It goes to the other drivers now.'
-          : 'It goes to the other drivers when you have signal.'
+        isOnline ? 'It goes to the other drivers now.' : 'It sends as soon as you have signal.'
       }
       onClose={finishNote}
       footer={

@@ -11,8 +11,9 @@ import { getDistanceMiles } from '../../utils/coordinates';
 import { formatCount, joinDetails } from '../../utils/text';
 import { EmptyDrawing } from '../drawings/EmptyDrawing';
 import { LocationNotice } from '../map/LocationNotice';
-import { EmptyView } from '../ui/EmptyView';
+import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
+import { Panel } from '../ui/Panel';
 import { ScreenContainer } from '../ui/ScreenContainer';
 import { TabHeader } from '../ui/TabHeader';
 import { HazardCard } from './HazardCard';
@@ -21,6 +22,17 @@ import { HazardMap } from './HazardMap';
 import { HazardReporter } from './HazardReporter';
 
 const NEARBY_DISTANCE_MILES = 30;
+
+// A row, because the map and the buttons leave no room for an `EmptyView` on a small phone.
+const EMPTY_VIEW = (
+  <Panel variant="list">
+    <ListRow
+      leading={<EmptyDrawing name="noAlerts" width={110} />}
+      title="No active alerts"
+      subtitle="See something on the road? Tap a button below."
+    />
+  </Panel>
+);
 
 function formatSubtitle(activeCount: number, nearbyCount: number): string {
   if (activeCount === 0) {
@@ -45,6 +57,7 @@ export function HazardsScreen(): ReactElement {
   const nearbyHazards = hazards.filter(
     (hazard) => ownPosition && getDistanceMiles(ownPosition, hazard) <= NEARBY_DISTANCE_MILES,
   );
+  const hasLoadFailed = query.isLoadingError && hazards.length === 0;
   const defaultFocus = ownPosition ? nearbyHazards : hazards;
 
   return (
@@ -58,7 +71,7 @@ export function HazardsScreen(): ReactElement {
       footer={<HazardReporter permission={permission} />}
     >
       <LocationNotice permission={permission} label="Location is off. Alerts need it." />
-      {map.isAvailable && (
+      {map.isAvailable && !hasLoadFailed && (
         <HazardMap
           hazards={hazards}
           focusedHazards={selectedHazard ? [selectedHazard] : defaultFocus}
@@ -80,13 +93,7 @@ export function HazardsScreen(): ReactElement {
               onPress={() => setSelectedId(hazard.clientId)}
             />
           )}
-          emptyView={
-            <EmptyView
-              drawing={<EmptyDrawing name="noAlerts" width={map.isAvailable ? 110 : undefined} />}
-              title="No active alerts"
-              message="See something? Tap a button below."
-            />
-          }
+          emptyView={EMPTY_VIEW}
         />
       </View>
       {selectedHazard && (

@@ -1,14 +1,11 @@
-import { getAdapter } from 'axios';
-
 import type { DeviceServices } from '../../services/device/deviceServices';
-import { openWebSocket } from '../../services/device/openWebSocket';
 import { connectDeviceSettings } from '../controls/connectDeviceSettings';
 import { createFakeDevice } from '../standIns/createFakeDevice';
 import { createFakeCamera } from '../standIns/fakeCamera';
-import { createFakeNetwork } from '../standIns/fakeNetwork';
 import type { FakePushGateway } from '../standIns/fakePushGateway';
 import { createFakeSecureStore } from '../standIns/fakeStorage';
 import { createBrowserFileStorage } from './browserFileStorage';
+import { createBrowserNetwork } from './browserNetwork';
 import { createBrowserPhotoProcessor } from './browserPhotoProcessor';
 import { browserPickers } from './browserPickers';
 import { createBrowserPushGateway } from './browserPushGateway';
@@ -26,7 +23,7 @@ export async function createBrowserDevice(): Promise<BrowserDevice> {
   const device = createFakeDevice({
     camera: createFakeCamera({ createPhotoUri: drawWaybillPhoto }),
     files,
-    network: createFakeNetwork({ httpAdapter: getAdapter('xhr'), openSocket: openWebSocket }),
+    network: createBrowserNetwork(),
     photos: createBrowserPhotoProcessor(files),
     pickers: browserPickers,
     push: createBrowserPushGateway(),

@@ -15,6 +15,10 @@ export function createExpoPermission(
       // Android also reports an expired "Only this time" grant as denied, with canAskAgain.
       return canAskAgain ? 'undetermined' : 'denied';
     },
-    request: async () => ((await requestPermission()).granted ? 'granted' : 'denied'),
+    async request() {
+      // On Android a request pauses the app even when there is nothing to ask.
+      const isGranted = (await getPermission()).granted || (await requestPermission()).granted;
+      return isGranted ? 'granted' : 'denied';
+    },
   };
 }
