@@ -1,0 +1,1 @@
+"""Importing a fleet list from a CSV or XLSX file."""
