@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { deleteMe, withdrawJoinRequest } from '../services/api/generated';
+import { deleteMe, SafetyCategory, withdrawJoinRequest } from '../services/api/generated';
 import { useServices } from './useServices';
 
 export function useWithdrawJoinRequest(): UseMutationResult<void, Error, void> {
@@ -9,6 +9,12 @@ export function useWithdrawJoinRequest(): UseMutationResult<void, Error, void> {
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const { session } = useServices();
-  return useMutation({ mutationFn: () => deleteMe().then(session.signOut) });
+  const { safetyDrafts, session } = useServices();
+  return useMutation({
+    async mutationFn() {
+      await deleteMe();
+      await Promise.all(Object.values(SafetyCategory).map(safetyDrafts.discard));
+      await session.signOut();
+    },
+  });
 }

@@ -27,7 +27,6 @@ export interface SubmitFormState {
 
 interface SubmitForm<Values extends FieldValues> extends SubmitFormState {
   control: Control<Values>;
-  isDirty: boolean;
   focusField: (name: FieldPath<Values>) => void;
 }
 
@@ -58,7 +57,6 @@ export function useSubmitForm<Values extends FieldValues>({
     control: form.control,
     submit,
     focusField: form.setFocus,
-    isDirty,
     hasUnsavedChanges: isDirty && !isSubmitting && !isSubmitSuccessful,
     isSubmitting,
     error: errors.root?.message,

@@ -12,6 +12,7 @@ import {
 } from './positionSharing/createPositionSharing';
 import { createQueryClient } from './queries/createQueryClient';
 import { persistQueryCache } from './queries/persistQueryCache';
+import { createSafetyDrafts, type SafetyDrafts } from './safety/createSafetyDrafts';
 import { createBiometricLock, type BiometricLock } from './session/createBiometricLock';
 import { createSession, type Session } from './session/createSession';
 import { createSync, type SyncServices } from './sync/createSync';
@@ -27,6 +28,7 @@ export interface AppServices extends AppDependencies, SyncServices {
   biometricLock: BiometricLock;
   positionSharing: PositionSharing;
   queryClient: QueryClient;
+  safetyDrafts: SafetyDrafts;
   session: Session;
   /** Loads the saved session and its user's saved data. It can be called more than once. */
   restore(): Promise<void>;
@@ -51,6 +53,11 @@ export function createAppServices({ device, apiUrl }: AppDependencies): AppServi
     device,
     positionSharing: createPositionSharing({ device, queryClient, session, ...syncServices }),
     queryClient,
+    safetyDrafts: createSafetyDrafts({
+      device,
+      queue: syncServices.queue,
+      getOwnerId: () => session.getUserId() ?? null,
+    }),
     session,
     restore: () => session.restore().then(waitForSavedQueries),
   };

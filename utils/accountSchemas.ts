@@ -43,9 +43,10 @@ export const currentPasswordSchema = string()
   .required('Enter your password.')
   .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`);
 
-export const newPasswordSchema = currentPasswordSchema
-  .required(`Use at least ${MIN_PASSWORD_LENGTH} characters.`)
-  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
+export const newPasswordSchema = currentPasswordSchema.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+);
 
 export const phoneSchema = string()
   .trim()

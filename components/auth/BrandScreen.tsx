@@ -18,7 +18,8 @@ const MIN_HEIGHT_FOR_DRAWING = 720;
 export function BrandScreen({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const isSmallScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_DRAWING;
+  const paddingHorizontal = isSmallScreen ? spacing.lg : spacing.xl;
   const isFocused = useIsFocused();
 
   return (
@@ -30,17 +31,21 @@ export function BrandScreen({ children }: { children: ReactNode }): ReactElement
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
-        <View style={styles.hero}>
+        <View style={[styles.hero, { paddingHorizontal }]}>
           <View style={styles.titles}>
             <Wordmark />
             <AppText color="onBrandMuted">Oilfield dispatch that works with no signal.</AppText>
           </View>
-          {height >= MIN_HEIGHT_FOR_DRAWING && <HeroRig />}
+          {!isSmallScreen && <HeroRig />}
         </View>
         <View
           style={[
             styles.sheet,
-            { paddingBottom: spacing.xl + insets.bottom, backgroundColor: colors.card },
+            {
+              paddingHorizontal,
+              paddingBottom: spacing.xl + insets.bottom,
+              backgroundColor: colors.card,
+            },
           ]}
         >
           {children}
@@ -53,11 +58,11 @@ export function BrandScreen({ children }: { children: ReactNode }): ReactElement
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, gap: spacing.lg, padding: spacing.xl },
+  hero: { flexGrow: 1, gap: spacing.lg, paddingVertical: spacing.xl },
   titles: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   sheet: {
     gap: spacing.md,
-    padding: spacing.xl,
+    paddingVertical: spacing.xl,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },

@@ -23,7 +23,7 @@ export function WaitingScreen(): ReactElement {
     <ScreenContainer
       header={
         <TabHeader
-          title={companyName}
+          title="Your company"
           subtitle={`Signed in as ${user.email}`}
           actions={<AccountMenu />}
         />
@@ -34,13 +34,13 @@ export function WaitingScreen(): ReactElement {
           <EmptyView
             drawing={<EmptyDrawing name="permission" />}
             title="Your account is deactivated"
-            message="Ask an admin to reactivate it. Anything waiting to send stays safe on this phone."
+            message={`Ask an admin at ${companyName} to reactivate it. Anything waiting to send stays safe on this phone.`}
           />
         ) : (
           <EmptyView
             drawing={<EmptyDrawing name="waiting" />}
             title="Waiting for approval"
-            message="An admin has your request. This screen moves on by itself once they approve you."
+            message={`${companyName} has your request. This screen moves on by itself once an admin approves you.`}
             action={{
               label: 'Withdraw request',
               variant: 'outline',

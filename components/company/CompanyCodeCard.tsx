@@ -1,16 +1,39 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { radii, sizes, spacing, type IconName } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useRegenerateCompanyCode } from '../../hooks/useCompany';
 import { useServices } from '../../hooks/useServices';
 import type { CompanyResponse } from '../../services/api/generated';
-import { ActionButton } from '../ui/ActionButton';
+import { AppIcon } from '../ui/AppIcon';
 import { AppText } from '../ui/AppText';
-import { IconButton } from '../ui/IconButton';
 import { MutationSheet } from '../ui/MutationSheet';
 import { Panel } from '../ui/Panel';
+import { PressableArea } from '../ui/PressableArea';
 import { showErrorToast, showSuccessToast } from '../ui/toast';
+
+interface CodeActionProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+function CodeAction({ icon, label, onPress }: CodeActionProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <PressableArea
+      aria-label={`${label} code`}
+      onPress={onPress}
+      style={[styles.action, { backgroundColor: colors.brandTrack }]}
+    >
+      <AppIcon name={icon} size={18} color="onBrand" />
+      <AppText variant="secondaryStrong" color="onBrand">
+        {label}
+      </AppText>
+    </PressableArea>
+  );
+}
 
 export function CompanyCodeCard({ company }: { company: CompanyResponse }): ReactElement {
   const { clipboard, sharing } = useServices().device;
@@ -52,28 +75,9 @@ export function CompanyCodeCard({ company }: { company: CompanyResponse }): Reac
         </AppText>
       </View>
       <View style={styles.actions}>
-        <ActionButton
-          variant="accent"
-          label="Share code"
-          icon="share-outline"
-          isCompact
-          shouldGrow
-          onPress={shareCode}
-        />
-        <IconButton
-          icon="copy-outline"
-          label="Copy code"
-          color="onBrand"
-          fill="brandTrack"
-          onPress={copyCode}
-        />
-        <IconButton
-          icon="refresh"
-          label="Regenerate code"
-          color="onBrand"
-          fill="brandTrack"
-          onPress={() => setIsRegenerating(true)}
-        />
+        <CodeAction icon="copy-outline" label="Copy" onPress={copyCode} />
+        <CodeAction icon="share-outline" label="Share" onPress={shareCode} />
+        <CodeAction icon="refresh" label="Regenerate" onPress={() => setIsRegenerating(true)} />
       </View>
       <MutationSheet
         isVisible={isRegenerating}
@@ -91,5 +95,15 @@ export function CompanyCodeCard({ company }: { company: CompanyResponse }): Reac
 
 const styles = StyleSheet.create({
   code: { letterSpacing: 6, paddingVertical: spacing.xxs },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs + spacing.xxs,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.card,
+  },
 });

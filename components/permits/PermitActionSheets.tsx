@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useDeletePermit, useUpdatePermit } from '../../hooks/usePermits';
 import type { PermitAction, PermitResponse } from '../../services/api/generated';
-import { getErrorMessage } from '../../services/api/getErrorMessage';
 import { MutationSheet } from '../ui/MutationSheet';
 import { ReasonSheet } from '../ui/ReasonSheet';
-import { showSuccessToast } from '../ui/toast';
+import { useSheetMutation } from '../ui/useSheetMutation';
 
 export type ConfirmedAction = Exclude<PermitAction, 'advance' | 'edit_dimensions' | 'upload_pdf'>;
 
@@ -27,35 +26,23 @@ export function PermitActionSheets({
   const permitUpdate = useUpdatePermit(permit.id);
   const deletion = useDeletePermit(permit.id);
   const goBack = useGoBack();
-
-  function blockPermit(blockedReason: string): void {
-    permitUpdate.mutate(
-      { status: 'blocked', blockedReason },
-      {
-        onSuccess() {
-          showSuccessToast('Permit blocked');
-          onClose();
-        },
-      },
-    );
-  }
+  const blocking = useSheetMutation({
+    mutation: permitUpdate,
+    successMessage: 'Permit blocked',
+    onClose,
+  });
 
   return (
     <>
       <ReasonSheet
+        {...blocking.sheetProps}
         isVisible={action === 'block'}
         title="Block this permit?"
         message="The job moves to Needs attention, and its driver is told why."
         suggestions={BLOCK_REASONS}
         confirmLabel="Block permit"
         isDestructive
-        isBusy={permitUpdate.isPending}
-        error={permitUpdate.error ? getErrorMessage(permitUpdate.error) : undefined}
-        onConfirm={blockPermit}
-        onClose={() => {
-          permitUpdate.reset();
-          onClose();
-        }}
+        onConfirm={(blockedReason) => blocking.send({ status: 'blocked', blockedReason })}
       />
       <MutationSheet
         isVisible={action === 'unblock'}

@@ -1,52 +1,25 @@
-import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../../services/api/getErrorMessage';
 import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
-import { showSuccessToast } from './toast';
+import { useSheetMutation, type SheetMutationOptions } from './useSheetMutation';
 
 export type SheetVisibilityProps = Pick<ConfirmSheetProps, 'isVisible' | 'onClose'>;
 
-interface MutationSheetProps<Input> extends Omit<
-  ConfirmSheetProps,
-  'onConfirm' | 'isBusy' | 'error'
-> {
-  mutation: Pick<
-    UseMutationResult<unknown, Error, Input>,
-    'mutateAsync' | 'reset' | 'isPending' | 'error'
-  >;
+interface MutationSheetProps<Input>
+  extends SheetMutationOptions<Input>, Omit<ConfirmSheetProps, 'onConfirm' | 'isBusy' | 'error'> {
+  /** Omitted for a mutation that takes none. */
   input?: Input;
-  successMessage: string;
-  onSuccess?: () => void;
 }
 
-/** Confirms a mutation. A failure stays in the sheet; a success closes it with a toast. */
+/** A `ConfirmSheet` whose confirmation runs `mutation`. */
 export function MutationSheet<Input>({
   mutation,
   input,
   successMessage,
   onSuccess,
   onClose,
-  ...sheetProps
+  ...confirmProps
 }: MutationSheetProps<Input>): ReactElement {
-  function closeSheet(): void {
-    mutation.reset();
-    onClose();
-  }
-
-  function handleSuccess(): void {
-    showSuccessToast(successMessage);
-    onClose();
-    onSuccess?.();
-  }
-
-  return (
-    <ConfirmSheet
-      {...sheetProps}
-      isBusy={mutation.isPending}
-      error={mutation.error ? getErrorMessage(mutation.error) : undefined}
-      onConfirm={() => mutation.mutateAsync(input as Input).then(handleSuccess, () => undefined)}
-      onClose={closeSheet}
-    />
-  );
+  const { send, sheetProps } = useSheetMutation({ mutation, successMessage, onSuccess, onClose });
+  return <ConfirmSheet {...confirmProps} {...sheetProps} onConfirm={() => send(input as Input)} />;
 }

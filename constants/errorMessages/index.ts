@@ -4,7 +4,6 @@ import { HAZARD_ERROR_MESSAGES } from './hazards';
 import { JOB_ERROR_MESSAGES } from './jobs';
 import { PERMIT_ERROR_MESSAGES } from './permits';
 import { REPORT_ERROR_MESSAGES } from './reports';
-import { SAFETY_ERROR_MESSAGES } from './safety';
 import { UPLOAD_ERROR_MESSAGES } from './uploads';
 import { COMMON_ERROR_MESSAGES } from './common';
 
@@ -17,6 +16,5 @@ export const ERROR_MESSAGES: Record<string, string> = {
   ...JOB_ERROR_MESSAGES,
   ...PERMIT_ERROR_MESSAGES,
   ...REPORT_ERROR_MESSAGES,
-  ...SAFETY_ERROR_MESSAGES,
   ...UPLOAD_ERROR_MESSAGES,
 };

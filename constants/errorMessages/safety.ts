@@ -1,1 +1,0 @@
-export const SAFETY_ERROR_MESSAGES: Record<string, string> = {};
