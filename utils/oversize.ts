@@ -59,6 +59,11 @@ export function formatMeasurement(dimension: Dimension, value: number): string {
   return dimension === 'weight' ? formatWeight(value) : formatDimension(value);
 }
 
+/** Length, width and height: "64′ 0″ × 8′ 6″ × 13′ 6″". */
+export function formatSize({ lengthFt, widthFt, heightFt }: Omit<Dimensions, 'weightLb'>): string {
+  return [lengthFt, widthFt, heightFt].map(formatDimension).join(' × ');
+}
+
 /** "10′ 0″ wide". */
 export function formatExceededValue({ dimension, value }: ExceededLimit): string {
   return formatMeasurement(dimension, value) + DIMENSION_ADJECTIVES[dimension];

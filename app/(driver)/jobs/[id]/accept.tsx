@@ -1,0 +1,1 @@
+export { AcceptJobScreen as default } from '../../../../components/wizard/AcceptJobScreen';

@@ -1,0 +1,1 @@
+export { DriverJobsScreen as default } from '../../../components/driverJobs/DriverJobsScreen';

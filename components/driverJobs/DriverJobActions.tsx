@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+
+import { useDeclineJob } from '../../hooks/useDriverJobs';
+import { useGoBack } from '../../hooks/useGoBack';
+import type { JobDetail } from '../../services/api/generated';
+import { getErrorMessage } from '../../services/api/getErrorMessage';
+import { getNextDriverAction } from '../../utils/driverActions';
+import { ActionBar } from '../ui/ActionBar';
+import { ActionButton } from '../ui/ActionButton';
+import { ReasonSheet } from '../ui/ReasonSheet';
+import { showSuccessToast } from '../ui/toast';
+import { NextActionButton } from './NextActionButton';
+
+const DECLINE_REASONS = ['Out of hours', 'Truck is down', 'Can’t make the time', 'Off today'];
+
+/** The footer of Job detail for the job's driver. */
+export function DriverJobActions({ job }: { job: JobDetail }): ReactElement | null {
+  const goBack = useGoBack();
+  const { mutate: declineJob, isPending, error } = useDeclineJob(job.id);
+  const [isDeclining, setIsDeclining] = useState(false);
+  const nextAction = getNextDriverAction(job);
+
+  function leaveDeclinedJob(): void {
+    setIsDeclining(false);
+    showSuccessToast(`#${job.ticketNumber} declined`, 'Dispatch has been told.');
+    goBack();
+  }
+
+  if (!nextAction) {
+    return null;
+  }
+  return (
+    <>
+      <ActionBar>
+        {job.allowedActions.includes('decline') && (
+          <ActionButton variant="outline" label="Decline" onPress={() => setIsDeclining(true)} />
+        )}
+        <NextActionButton {...nextAction} />
+      </ActionBar>
+      <ReasonSheet
+        isVisible={isDeclining}
+        title={`Decline #${job.ticketNumber}?`}
+        message="The job goes back to dispatch with your reason."
+        suggestions={DECLINE_REASONS}
+        confirmLabel="Decline job"
+        isDestructive
+        isBusy={isPending}
+        error={error ? getErrorMessage(error) : undefined}
+        onConfirm={(reason) => declineJob(reason, { onSuccess: leaveDeclinedJob })}
+        onClose={() => setIsDeclining(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { useDeletePreset, usePresets } from '../../hooks/usePresets';
+import type { PresetResponse } from '../../services/api/generated';
+import { getErrorMessage } from '../../services/api/getErrorMessage';
+import { formatJobUnits } from '../../utils/jobLabels';
+import { joinDetails } from '../../utils/text';
+import { EmptyDrawing } from '../drawings/EmptyDrawing';
+import { ActionBar } from '../ui/ActionBar';
+import { ActionButton } from '../ui/ActionButton';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { DetailHeader } from '../ui/DetailHeader';
+import { EmptyView } from '../ui/EmptyView';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { PagedList } from '../ui/PagedList';
+import { Panel } from '../ui/Panel';
+import { ScreenContainer } from '../ui/ScreenContainer';
+import { showSuccessToast } from '../ui/toast';
+
+interface DeletePresetSheetProps {
+  preset: PresetResponse;
+  onClose: () => void;
+}
+
+function DeletePresetSheet({ preset, onClose }: DeletePresetSheetProps): ReactElement {
+  const { mutate: deletePreset, isPending, error } = useDeletePreset();
+
+  function finishDeletion(): void {
+    showSuccessToast('Preset deleted');
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      isVisible
+      title={`Delete “${preset.name}”?`}
+      message="Its units stay in the fleet."
+      confirmLabel="Delete preset"
+      isDestructive
+      isBusy={isPending}
+      error={error ? getErrorMessage(error) : undefined}
+      onConfirm={() => deletePreset(preset.id, { onSuccess: finishDeletion })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function PresetsScreen(): ReactElement {
+  const router = useRouter();
+  const query = usePresets();
+  const presets = query.data ?? [];
+  const [presetToDelete, setPresetToDelete] = useState<PresetResponse | null>(null);
+  const addAction = { label: 'Add preset', onPress: () => router.navigate('/presets/new') };
+
+  return (
+    <ScreenContainer
+      header={<DetailHeader title="Presets" subtitle="Your usual truck and trailer" />}
+      footer={
+        presets.length > 0 && (
+          <ActionBar>
+            <ActionButton {...addAction} icon="add" shouldGrow />
+          </ActionBar>
+        )
+      }
+    >
+      <PagedList
+        query={query}
+        items={presets}
+        getItemKey={({ id }) => id}
+        renderItem={(preset) => (
+          <Panel variant="list">
+            <ListRow
+              icon="bookmark"
+              title={preset.name}
+              subtitle={joinDetails(formatJobUnits(preset), !preset.trailerId && 'No trailer')}
+              trailing={
+                <IconButton
+                  icon="trash-outline"
+                  label={`Delete ${preset.name}`}
+                  color="muted"
+                  onPress={() => setPresetToDelete(preset)}
+                />
+              }
+            />
+          </Panel>
+        )}
+        emptyView={
+          <EmptyView
+            drawing={<EmptyDrawing name="noUnits" />}
+            title="No presets yet"
+            message="Save a truck and trailer together, then choose both in one tap when you accept a job."
+            action={addAction}
+          />
+        }
+      />
+      {presetToDelete && (
+        <DeletePresetSheet preset={presetToDelete} onClose={() => setPresetToDelete(null)} />
+      )}
+    </ScreenContainer>
+  );
+}

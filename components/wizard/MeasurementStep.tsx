@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { MAX_COMBINED_AXLES } from '../../services/api/generated/rules';
+import {
+  DIMENSION_KEYS,
+  findExceededLimits,
+  formatMeasurement,
+  type Dimension,
+} from '../../utils/oversize';
+import { DimensionField } from '../measurements/DimensionField';
+import { WeightField } from '../measurements/WeightField';
+import { AppText } from '../ui/AppText';
+import { ColumnRow } from '../ui/ColumnRow';
+import { FormContainer } from '../ui/FormContainer';
+import { NumberStepper } from '../ui/NumberStepper';
+import { Panel } from '../ui/Panel';
+import { MeasurementDrawing } from './MeasurementDrawing';
+import { OversizeWarning } from './OversizeWarning';
+import { StepButtons } from './StepButtons';
+import type { AcceptWizardState, Rig } from './useAcceptWizard';
+
+interface MeasurementStepProps {
+  wizard: AcceptWizardState;
+  rig: Rig;
+  onBack?: () => void;
+}
+
+export function MeasurementStep({ wizard, rig, onBack }: MeasurementStepProps): ReactElement {
+  const { control, values, measured } = wizard;
+  const { field: axlesField } = useController({ control, name: 'axles' });
+  const exceededLimits = findExceededLimits({ load: measured });
+
+  function renderField(dimension: Dimension, label: string): ReactElement {
+    const name = DIMENSION_KEYS[dimension];
+    const exceededLimit = exceededLimits.find((entry) => entry.dimension === dimension);
+    const Field = dimension === 'weight' ? WeightField : DimensionField;
+    return (
+      <Field
+        control={control}
+        name={name}
+        label={label}
+        warning={exceededLimit && `Legal is ${formatMeasurement(dimension, exceededLimit.limit)}`}
+        hint={
+          values[name] === rig.estimate[name] ? undefined : `Estimate was ${rig.estimate[name]}`
+        }
+      />
+    );
+  }
+
+  return (
+    <FormContainer
+      error={wizard.error}
+      footer={<StepButtons onBack={onBack} onPress={wizard.finishMeasuring} />}
+    >
+      <Panel>
+        <MeasurementDrawing measured={measured} carrierType={(rig.trailer ?? rig.truck).type} />
+        <ColumnRow>
+          {renderField('length', 'Length')}
+          {renderField('width', 'Width')}
+        </ColumnRow>
+        <ColumnRow>
+          {renderField('height', 'Height')}
+          <NumberStepper
+            label="Axles"
+            value={axlesField.value}
+            onChange={axlesField.onChange}
+            min={1}
+            max={MAX_COMBINED_AXLES}
+          />
+        </ColumnRow>
+        {renderField('weight', 'Gross weight')}
+      </Panel>
+      <OversizeWarning wizard={wizard} />
+      <AppText variant="secondary" color="muted">
+        These start as an estimate. Correct them to what you measure on the loaded rig.
+      </AppText>
+    </FormContainer>
+  );
+}

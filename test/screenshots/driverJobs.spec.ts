@@ -1,0 +1,66 @@
+import { acceptJob, submitWaybill, callApi } from '../e2e/support/api';
+import { setAirplaneMode, signInAs, updateDeviceSettings } from '../e2e/support/deviceControls';
+import { expect, test } from '../e2e/support/fixtures';
+import { captureLoadingAndError, captureScreen, captureVariants } from './support/capture';
+import { createLongNameCompany } from './support/longNames';
+import { SAMPLE_ACCOUNTS } from './support/sampleAccounts';
+
+test('jobs and presets of the sample driver', async ({ openPhone }) => {
+  const phone = await openPhone(SAMPLE_ACCOUNTS.driver, '/presets');
+  await phone.getByRole('button', { name: 'Delete' }).first().waitFor();
+  await captureScreen(phone, 'driver/presets');
+  await phone.getByRole('button', { name: 'Delete' }).first().click();
+  await captureScreen(phone, 'driver/presets-delete');
+
+  await phone.goto('/jobs');
+  await expect(phone.getByText('TX permit issued')).toBeVisible();
+  await captureVariants(phone, 'driver/jobs');
+  await setAirplaneMode(phone, true);
+  await phone.getByRole('button', { name: 'Doghouse' }).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'driver/jobs-offline');
+});
+
+test('a new driver', async ({ company, openPhone }) => {
+  const phone = await openPhone(company.driver);
+  await expect(phone.getByText('No jobs assigned')).toBeVisible();
+  await captureScreen(phone, 'driver/jobs-empty');
+
+  await phone.goto('/presets');
+  await expect(phone.getByText('No presets yet')).toBeVisible();
+  await captureScreen(phone, 'driver/presets-empty');
+  await phone.getByRole('button', { name: 'Add preset' }).click();
+  await phone.getByRole('button', { name: 'Save preset' }).click();
+  await captureScreen(phone, 'driver/preset-new-invalid');
+});
+
+test('jobs that fail to load', async ({ company, openPhone }) => {
+  const phone = await openPhone();
+  // Signing in opens the Jobs tab, which would otherwise save the list.
+  await phone.route(/\/jobs\?/, (route) => route.abort());
+  await signInAs(phone, company.driver);
+  await captureLoadingAndError(phone, 'driver/jobs', { appPath: '/jobs', apiPath: '/jobs' });
+});
+
+test('a job with long names', async ({ openPhone }) => {
+  const { office, driver, truck, float, job } = await createLongNameCompany();
+  const phone = await openPhone(driver);
+  await updateDeviceSettings(phone, { notificationPermission: 'denied' });
+  await expect(phone.getByText('NEXT JOB')).toBeVisible();
+  await captureScreen(phone, 'driver/jobs-next-long-names');
+
+  await acceptJob(driver, job.id, {
+    truckId: truck.id,
+    trailerId: float.id,
+    measuredWidthFt: 10,
+    oversizeAcknowledged: true,
+  });
+  await expect(phone.getByText('No TX permit')).toBeVisible();
+  await captureScreen(phone, 'driver/jobs-no-permit');
+
+  await submitWaybill(driver, job.id);
+  await callApi(office, 'POST', `/jobs/${job.id}/reject`, {
+    reason: 'The AFE number is cut off in the second photo',
+  });
+  await expect(phone.getByRole('heading', { name: 'Returned for correction' })).toBeVisible();
+  await captureScreen(phone, 'driver/jobs-returned');
+});
