@@ -56,6 +56,11 @@ async def test_enormous_image_is_refused_from_its_header(edge_px):
         await create_thumbnail(declare_size(make_jpeg(), edge_px, edge_px))
 
 
+async def test_image_too_thin_for_a_thumbnail_is_refused():
+    with pytest.raises(InvalidPhotoError, match="1x2000 px"):
+        await create_thumbnail(make_jpeg((1, 2000)))
+
+
 async def test_image_with_too_many_scans_is_refused():
     jpeg = make_jpeg(progressive=True)
     last_scan = jpeg[jpeg.rindex(b"\xff\xda") : -2]

@@ -18,6 +18,9 @@ _DRAFT_SIZE_PX = (360, 360)
 # 25 megapixels in colour. A progressive JPEG takes 2 bytes per sample to decode at any scale.
 MAX_SAMPLE_COUNT = 75_000_000
 
+# The thumbnail of a much thinner image would be less than a pixel wide.
+MAX_ASPECT_RATIO = 100
+
 # Each scan is a pass over the whole image. Encoders write about ten; the rest of the allowance
 # is for metadata that contains the marker's bytes by chance.
 MAX_SCAN_COUNT = 200
@@ -31,12 +34,16 @@ class InvalidPhotoError(InvalidInputError):
     code = "invalid_photo"
 
 
-def _check_decoding_cost(image: JpegImageFile, content: bytes) -> None:
+def _check_limits(image: JpegImageFile, content: bytes) -> None:
     sample_count = image.width * image.height * len(image.getbands())
-    if not 1 <= sample_count <= MAX_SAMPLE_COUNT:
+    if sample_count > MAX_SAMPLE_COUNT:
         raise InvalidPhotoError(
             f"photo of {image.width}x{image.height} px has {sample_count} samples; "
-            f"expected 1 to {MAX_SAMPLE_COUNT}"
+            f"expected at most {MAX_SAMPLE_COUNT}"
+        )
+    if max(image.size) > min(image.size) * MAX_ASPECT_RATIO:
+        raise InvalidPhotoError(
+            f"photo is {image.width}x{image.height} px; expected at most {MAX_ASPECT_RATIO}:1"
         )
     scan_count = content.count(_START_OF_SCAN_MARKER)
     if scan_count > MAX_SCAN_COUNT:
@@ -46,7 +53,7 @@ def _check_decoding_cost(image: JpegImageFile, content: bytes) -> None:
 def _render_thumbnail(content: bytes) -> bytes:
     try:
         with JpegImageFile(BytesIO(content)) as image:
-            _check_decoding_cost(image, content)
+            _check_limits(image, content)
             # Draft mode decodes at down to 1/8 scale and still reads every block of the file.
             image.draft(None, _DRAFT_SIZE_PX)
             image.thumbnail(THUMBNAIL_SIZE_PX)
