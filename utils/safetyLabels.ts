@@ -8,6 +8,7 @@ import type {
 } from '../services/api/generated';
 import { formatCoordinates, type Coordinates } from './coordinates';
 import { getSafetyQuestions, listChoices, type SafetyAnswers } from './safetyAnswers';
+import { formatCount } from './text';
 import { formatDateTime } from './times';
 
 /** What a report has both in the queue and on the server. */
@@ -103,4 +104,14 @@ export function getPhotoPosition({ lat, lng }: PhotoLocation): Coordinates | nul
 export function formatPhotoLocation(photo: PhotoLocation): string {
   const position = getPhotoPosition(photo);
   return position ? formatCoordinates(position) : 'Location unavailable';
+}
+
+export function formatPhotoCount(count: number): string {
+  return count === 0 ? 'No photos' : formatCount(count, 'photo');
+}
+
+/** Names the first question to fix, which a long form may have scrolled out of view. */
+export function formatInvalidQuestions([first, ...others]: SafetyQuestion[]): string | undefined {
+  const suffix = others.length > 0 ? ` and ${others.length} more.` : '';
+  return first && `Check “${first.label}”${suffix}`;
 }

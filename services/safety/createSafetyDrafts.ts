@@ -36,10 +36,10 @@ export interface SafetyDrafts {
   saveAnswers(category: SafetyCategory, answers: SafetyAnswers, job: QueuedJob | null): void;
   /** Adds a stored photo at once, and the phone's position when the fix arrives. */
   addCapturedPhoto(category: SafetyCategory, photoId: string): void;
-  addLibraryPhoto(category: SafetyCategory, photo: PickedPhoto): Promise<void>;
+  addLibraryPhotos(category: SafetyCategory, photos: readonly PickedPhoto[]): Promise<void>;
   removePhoto(category: SafetyCategory, photoId: string): Promise<void>;
   discard(category: SafetyCategory): Promise<void>;
-  /** Moves the draft to the queue. Does nothing when there is none. */
+  /** Waits for photos and positions on their way, then moves the draft, if any, to the queue. */
   submit(category: SafetyCategory): Promise<void>;
 }
 
@@ -55,7 +55,12 @@ export function createSafetyDrafts({
   getOwnerId,
 }: SafetyDraftDependencies): SafetyDrafts {
   const records = createRecordStore<SafetyDraft>(device.storage, STORAGE_KEY, RECORD_VERSION);
-  const positionRequests = new Set<Promise<void>>();
+  const pendingPhotoTasks = new Set<Promise<void>>();
+
+  function trackPhotoTask(task: Promise<void>): Promise<void> {
+    pendingPhotoTasks.add(task);
+    return task.finally(() => pendingPhotoTasks.delete(task));
+  }
 
   function isOwnDraft(draft: SafetyDraft, category: SafetyCategory): boolean {
     return draft.category === category && draft.ownerId === getOwnerId();
@@ -99,21 +104,24 @@ export function createSafetyDrafts({
     );
   }
 
+  async function addLibraryPhoto(category: SafetyCategory, photo: PickedPhoto): Promise<void> {
+    const id = await storePhoto(device.photos, photo.uri);
+    addPhoto(category, { id, lat: null, lng: null, ...photo.position, takenAt: photo.takenAt });
+  }
+
   return {
     find: findDraft,
     subscribe: records.subscribe,
     saveAnswers(category, answers, job) {
-      const draft = { job, ...findOrCreateDraft(category), answers };
+      const draft = { ...findOrCreateDraft(category), answers, job };
       records.saveIfPossible([...listOtherDrafts(category), draft]);
     },
     addCapturedPhoto(category, photoId) {
       addPhoto(category, { id: photoId, lat: null, lng: null, takenAt: new Date().toISOString() });
-      const request = tagPhotoWithPosition(photoId).finally(() => positionRequests.delete(request));
-      positionRequests.add(request);
+      void trackPhotoTask(tagPhotoWithPosition(photoId));
     },
-    async addLibraryPhoto(category, { uri, position, takenAt }) {
-      const id = await storePhoto(device.photos, uri);
-      addPhoto(category, { id, lat: null, lng: null, ...position, takenAt });
+    async addLibraryPhotos(category, photos) {
+      await Promise.all(photos.map((photo) => trackPhotoTask(addLibraryPhoto(category, photo))));
     },
     async removePhoto(category, photoId) {
       const draft = findDraft(category);
@@ -129,7 +137,7 @@ export function createSafetyDrafts({
       await removePhotoFiles(device.files, photos);
     },
     async submit(category) {
-      await Promise.all(positionRequests);
+      await Promise.allSettled(pendingPhotoTasks);
       const draft = findDraft(category);
       if (draft) {
         const payload = {

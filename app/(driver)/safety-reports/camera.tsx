@@ -1,0 +1,1 @@
+export { SafetyCameraScreen as default } from '../../../components/safety/SafetyCameraScreen';

@@ -1,0 +1,1 @@
+export { NewSafetyReportScreen as default } from '../../../components/safety/NewSafetyReportScreen';

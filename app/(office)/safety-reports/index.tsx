@@ -1,0 +1,1 @@
+export { OfficeSafetyScreen as default } from '../../../components/safety/OfficeSafetyScreen';

@@ -1,0 +1,1 @@
+export { DriverSafetyScreen as default } from '../../../components/safety/DriverSafetyScreen';
