@@ -1,32 +1,10 @@
 """Calls every operation of the OpenAPI document as every kind of caller."""
 
-import json
-from importlib import import_module
-from pkgutil import iter_modules
-
 import pytest
 
-from dev.export_api import OPENAPI_PATH
-from tests.access import cases
 from tests.access.case import MEMBERS, PUBLIC
+from tests.access.operations import CASES, ROUTES, get_routes
 from tests.support.accounts import create_client, create_user
-
-CASES = {
-    operation_id: case
-    for module in iter_modules(cases.__path__)
-    for operation_id, case in import_module(f"{cases.__name__}.{module.name}").CASES.items()
-}
-
-
-def get_routes(document):
-    return {
-        operation["operationId"]: (method, path)
-        for path, operations in document["paths"].items()
-        for method, operation in operations.items()
-    }
-
-
-ROUTES = get_routes(json.loads(OPENAPI_PATH.read_bytes()))
 
 
 def list_operations(predicate):

@@ -1,5 +1,11 @@
+import asyncio
 import re
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from email import message_from_bytes, policy
+from email.message import EmailMessage
 
+from aiosmtpd.smtp import SMTP
 from fastapi import FastAPI
 from sqlalchemy import select
 
@@ -20,3 +26,33 @@ async def request_reset_code(user: UserClient) -> str:
     await create_client(user.app).post("/auth/password-reset", json={"email": user.email})
     outbox = await list_outbox_mail(user.app)
     return extract_reset_code(outbox[-1].body)
+
+
+class SmtpInbox:
+    """An aiosmtpd handler that keeps what it receives."""
+
+    def __init__(self) -> None:
+        self.port = 0
+        self.is_accepting = True
+        self.messages: list[EmailMessage] = []
+
+    async def handle_DATA(self, _server, _session, envelope) -> str:  # noqa: N802 - aiosmtpd's hook.
+        if not self.is_accepting:
+            return "451 Try again later"
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+
+@asynccontextmanager
+async def serve_smtp(*, port: int = 0) -> AsyncIterator[SmtpInbox]:
+    inbox = SmtpInbox()
+    server = await asyncio.get_running_loop().create_server(
+        lambda: SMTP(inbox, hostname="localhost", enable_SMTPUTF8=True), "127.0.0.1", port
+    )
+    async with server:
+        inbox.port = server.sockets[0].getsockname()[1]
+        yield inbox
+
+
+def get_mail_text(message: EmailMessage) -> str:
+    return message.get_body(["plain"]).get_content()

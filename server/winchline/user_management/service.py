@@ -17,10 +17,13 @@ from winchline.accounts.user_service import (
     select_user_responses,
 )
 from winchline.core.errors import InvalidInputError, NotFoundError
+from winchline.core.events import Audience, EventType, publish_event
 from winchline.core.mail import OutboxMail
 from winchline.core.paging import PageParams, RowPage, fetch_page
-from winchline.core.roles import ADMIN_ROLES, ALL_ROLES, UserRole
+from winchline.core.roles import ADMIN_ROLES, ALL_ROLES, OFFICE_ROLES, UserRole
+from winchline.dispatch.driver_assignment import publish_driver_job_events, release_driver_jobs
 from winchline.notifications.models import Notification
+from winchline.tracking.service import delete_position
 from winchline.user_management.errors import LastAdminError
 from winchline.user_management.membership import remove_join_request
 from winchline.user_management.schemas import UserUpdate
@@ -65,6 +68,10 @@ async def _is_last_admin(session: AsyncSession, company_id: UUID, user_id: UUID)
     return await list_active_user_ids(session, company_id, ADMIN_ROLES) == [user_id]
 
 
+def _is_active_driver(user: User) -> bool:
+    return user.role is UserRole.DRIVER and user.status is UserStatus.ACTIVE
+
+
 async def _set_role_and_status(
     session: AsyncSession,
     user: User,
@@ -75,9 +82,21 @@ async def _set_role_and_status(
     author_id: UUID,
     now: datetime,
 ) -> None:
+    was_active_driver = _is_active_driver(user)
     user.role = role
     user.status = status
     await publish_user_change(session, user)
+    if _is_active_driver(user) == was_active_driver:
+        return
+
+    await publish_event(session, EventType.DRIVER, user.id, Audience(company_id, OFFICE_ROLES))
+    if was_active_driver:
+        await release_driver_jobs(
+            session, company_id=company_id, driver_id=user.id, author_id=author_id, now=now
+        )
+        await delete_position(session, company_id, user.id)
+    else:
+        await publish_driver_job_events(session, company_id=company_id, driver_id=user.id)
 
 
 async def update_user(
