@@ -10,12 +10,14 @@ import psycopg
 import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from sqlalchemy import make_url
+from sqlalchemy import make_url, select
 
 from dev.clock_router import create_clock_router
 from dev.databases import drop_database, prepare_database
+from dev.sample_company import load_sample_company
 from dev.settings import get_variable, load_dev_settings
 from dev.stand_ins import AdjustableClock
+from winchline.accounts.models import Company
 from winchline.core.settings import Settings
 from winchline.main import create_app
 
@@ -49,7 +51,19 @@ def create_dev_app(settings: Settings) -> FastAPI:
     return app
 
 
+async def load_sample_company_once(app: FastAPI) -> None:
+    async with app.state.session_factory.begin() as session:
+        if await session.scalar(select(Company.id).limit(1)) is None:
+            await load_sample_company(
+                session,
+                storage=app.state.media_storage,
+                password_hasher=app.state.password_hasher,
+                now=app.state.clock.now(),
+            )
+
+
 async def run_server(app: FastAPI) -> None:
+    await load_sample_company_once(app)
     config = uvicorn.Config(
         app, host=get_variable("API_HOST"), port=int(get_variable("API_PORT")), access_log=False
     )

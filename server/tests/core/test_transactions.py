@@ -1,7 +1,6 @@
 import asyncio
 
 from sqlalchemy import event, text
-from sqlalchemy.exc import OperationalError
 
 from dev.databases import add_database_suffix
 from tests.support.accounts import create_client, create_user, join_company
@@ -9,10 +8,10 @@ from winchline.main import create_app
 
 
 def fail_next_commit(app):
-    def raise_connection_error(_connection):
-        raise OperationalError("COMMIT", None, ConnectionError("connection lost"))
+    def terminate_connection(connection):
+        connection.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
 
-    event.listen(app.state.engine.sync_engine, "commit", raise_connection_error, once=True)
+    event.listen(app.state.engine.sync_engine, "commit", terminate_connection, once=True)
 
 
 async def terminate_pooled_connections(session_factory):
