@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../constants/theme';
+import { ColumnRow } from '../ui/ColumnRow';
+import { Panel } from '../ui/Panel';
+import { SkeletonBlock } from '../ui/SkeletonBlock';
+
+const BAR_HEIGHTS = [84, 60, 72, 104, 40];
+
+export function AnalyticsSkeleton(): ReactElement {
+  const tileRow = (
+    <ColumnRow>
+      <SkeletonBlock height={70} radius={radii.card} />
+      <SkeletonBlock height={70} radius={radii.card} />
+    </ColumnRow>
+  );
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.container}>
+      {tileRow}
+      {tileRow}
+      <Panel>
+        <SkeletonBlock width="40%" height={18} />
+        <View style={styles.bars}>
+          {BAR_HEIGHTS.map((height) => (
+            <SkeletonBlock key={height} width="17%" height={height} />
+          ))}
+        </View>
+      </Panel>
+      <Panel>
+        <SkeletonBlock width="40%" height={18} />
+        <SkeletonBlock />
+        <SkeletonBlock width="70%" />
+      </Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md },
+  bars: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    marginVertical: spacing.lg,
+  },
+});

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+
+import { useCompanyTimeZone } from '../../hooks/useCompany';
+import { getDateRangeError, type DateRange } from '../../utils/dateRanges';
+import { convertToLocalDateTime } from '../../utils/timeZones';
+import { ActionButton } from '../ui/ActionButton';
+import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
+import { DateField } from '../ui/DateField';
+
+interface DateRangeSheetProps extends SheetProps {
+  /** Defaults to the company's month so far. */
+  defaultRange?: DateRange;
+  submitLabel: string;
+  isBusy?: boolean;
+  onSubmit: (range: DateRange) => void;
+}
+
+function getMonthToDate(timeZone: string): DateRange {
+  const today = convertToLocalDateTime(new Date().toISOString(), timeZone).date;
+  return { from: today.replace(/\d\d$/, '01'), to: today };
+}
+
+export function DateRangeSheet({
+  defaultRange,
+  submitLabel,
+  isBusy,
+  onSubmit,
+  ...sheetProps
+}: DateRangeSheetProps): ReactElement {
+  const timeZone = useCompanyTimeZone();
+  const [editedRange, setEditedRange] = useState<DateRange>();
+  const range = editedRange ?? defaultRange ?? getMonthToDate(timeZone);
+  const rangeError = getDateRangeError(range);
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      footer={
+        <ActionButton
+          label={submitLabel}
+          shouldGrow
+          isBusy={isBusy}
+          isDisabled={rangeError !== undefined}
+          onPress={() => onSubmit(range)}
+        />
+      }
+    >
+      <DateField
+        label="First day"
+        value={range.from}
+        error={rangeError}
+        onChange={(from) => setEditedRange({ ...range, from })}
+      />
+      <DateField
+        label="Last day"
+        value={range.to}
+        onChange={(to) => setEditedRange({ ...range, to })}
+      />
+    </BottomSheet>
+  );
+}
