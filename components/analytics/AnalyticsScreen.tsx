@@ -42,7 +42,7 @@ export function AnalyticsScreen(): ReactElement {
       }
     >
       <ScrollContent onRefresh={query.refetch}>
-        <FilterChips
+        <FilterChips<number | 'custom'>
           options={RANGE_OPTIONS}
           value={selection.days ?? 'custom'}
           onChange={(days) =>
