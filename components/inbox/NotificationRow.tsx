@@ -40,16 +40,17 @@ export function NotificationRow({
   onPress,
 }: NotificationRowProps): ReactElement {
   const { tones } = useAppTheme();
+  const isRejection = type === 'upload_rejected';
   return (
     <Panel
       accessibilityLabel={`${isUnread ? 'Unread. ' : ''}${title}. ${body} ${caption}`}
-      borderTone={type === 'upload_rejected' ? 'danger' : undefined}
+      borderTone={isRejection ? 'danger' : undefined}
       contentStyle={styles.row}
       onPress={onPress}
     >
       <IconSquare {...TYPE_ICONS[type]} />
       <View style={styles.texts}>
-        <AppText variant={isUnread ? 'bodyStrong' : 'body'}>{title}</AppText>
+        <AppText variant={isUnread || isRejection ? 'bodyStrong' : 'body'}>{title}</AppText>
         <AppText variant="secondary" color={isUnread ? 'text' : 'muted'} numberOfLines={4}>
           {body}
         </AppText>

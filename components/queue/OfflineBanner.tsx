@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { usePathname, useRouter } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -75,11 +75,12 @@ function BannerRow({
 export function OfflineBanner({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useAppTheme();
   const router = useRouter();
+  const pathname = usePathname();
   const insets = useSafeAreaInsets();
   const insetsBelowBanner = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   const items = useUnsentItems();
   const content = getBannerContent(useIsOnline(), items);
-  const canOpenQueue = isRole(useAccessLevel()) && items.length > 0;
+  const canOpenQueue = isRole(useAccessLevel()) && items.length > 0 && pathname !== '/queue';
   const openQueue = canOpenQueue ? () => router.navigate('/queue') : undefined;
 
   return (

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { v4 as createUuid } from 'uuid';
 
@@ -15,12 +15,11 @@ import { findSignatureProblems, type SignatureProblem, type Stroke } from '../..
 import { collapseWhitespace } from '../../utils/text';
 import { ActionBar } from '../ui/ActionBar';
 import { ActionButton } from '../ui/ActionButton';
-import { LabelValueRow } from '../ui/LabelValueRow';
-import { ReceiptCard } from '../ui/ReceiptCard';
 import { StatusBadge } from '../ui/StatusBadge';
 import { TextField } from '../ui/TextField';
 import { showSuccessToast } from '../ui/toast';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
+import { DeliveryTicket } from './DeliveryTicket';
 import { SignaturePad, type PadSize } from './SignaturePad';
 
 const PROBLEM_LABELS: Record<SignatureProblem, string> = {
@@ -91,16 +90,7 @@ export function SignatureForm({ job, waybillClientId }: SignatureFormProps): Rea
     <>
       <View style={styles.content}>
         {/* The screen cannot scroll, so the ticket gives way to keep the name above the keyboard. */}
-        {!isKeyboardVisible && (
-          <ScrollView style={styles.ticket}>
-            <ReceiptCard title={`Delivery ticket #${job.ticketNumber}`}>
-              <LabelValueRow label="Customer" value={job.customer} />
-              <LabelValueRow label="Load" value={job.loadDesc} />
-              <LabelValueRow label="Delivered to" value={job.dropoff} />
-              {job.poNumber !== null && <LabelValueRow label="AFE / PO" value={job.poNumber} />}
-            </ReceiptCard>
-          </ScrollView>
-        )}
+        {!isKeyboardVisible && <DeliveryTicket job={job} />}
         <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}>
           <TextField
             label="Signer’s name"
@@ -143,7 +133,6 @@ export function SignatureForm({ job, waybillClientId }: SignatureFormProps): Rea
 
 const styles = StyleSheet.create({
   content: { flex: 1, padding: spacing.lg, gap: spacing.md },
-  ticket: { flexGrow: 0, flexShrink: 1, borderRadius: radii.card },
   card: {
     flexGrow: 1,
     flexBasis: 290,

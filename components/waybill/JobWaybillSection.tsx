@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useJobWaybills } from '../../hooks/useJobWaybills';
@@ -7,35 +6,22 @@ import type { JobDetail } from '../../services/api/generated';
 import type { JobWithQueue } from '../../services/queue/applyQueuedItems';
 import { formatCount } from '../../utils/text';
 import { ActionButton } from '../ui/ActionButton';
-import { ListRow } from '../ui/ListRow';
-import { Panel } from '../ui/Panel';
 import { SectionHeading } from '../ui/SectionHeading';
+import { WaybillDraftCard } from './WaybillDraftCard';
 import { WaybillReceipt } from './WaybillReceipt';
 
 export function JobWaybillSection({ job }: { job: JobWithQueue<JobDetail> }): ReactElement | null {
-  const router = useRouter();
   const [areEarlierVisible, setAreEarlierVisible] = useState(false);
   const [newestWaybill, ...earlierWaybills] = [...useJobWaybills(job).waybills].reverse();
   const draft = useWaybillDraft(job.id);
-  const hasDraft = draft !== undefined && job.allowedActions.includes('sign');
 
-  if (newestWaybill === undefined && !hasDraft) {
+  if (newestWaybill === undefined && draft === undefined) {
     return null;
   }
   return (
     <>
       <SectionHeading title="Waybill" />
-      {hasDraft && (
-        <Panel variant="list" borderTone="warning">
-          <ListRow
-            icon="camera"
-            tone="warning"
-            title="Finish the waybill"
-            subtitle={`${formatCount(draft.photos.length, 'photo')} taken, not saved yet`}
-            onPress={() => router.push(`/jobs/${job.id}/waybill`)}
-          />
-        </Panel>
-      )}
+      {draft && <WaybillDraftCard draft={draft} canFinish={job.allowedActions.includes('sign')} />}
       {newestWaybill && <WaybillReceipt waybill={newestWaybill} />}
       {earlierWaybills.length > 0 && (
         <ActionButton

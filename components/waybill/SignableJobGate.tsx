@@ -21,13 +21,13 @@ export function SignableJobGate({ title, children }: SignableJobGateProps): Reac
   const job = useJobWithQueue(query.data, query.dataUpdatedAt);
   // Once open, the screen stays open: a change at the office must not discard a signature halfway.
   // If the server then refuses it, the queue keeps it with the reason.
-  const [hasOpened, setHasOpened] = useState(false);
-  if (!hasOpened && hasUsableData(query) && job?.allowedActions.includes('sign')) {
-    setHasOpened(true);
+  const [jobAtOpening, setJobAtOpening] = useState<JobDetail>();
+  if (!jobAtOpening && hasUsableData(query) && job?.allowedActions.includes('sign')) {
+    setJobAtOpening(job);
   }
 
-  if (job && hasOpened) {
-    return children(job);
+  if (jobAtOpening) {
+    return children(job ?? jobAtOpening);
   }
   return (
     <ScreenContainer header={<DetailHeader title={title} />}>

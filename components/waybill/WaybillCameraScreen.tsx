@@ -16,8 +16,8 @@ import { showErrorToast } from '../ui/toast';
 import { SignableJobGate } from './SignableJobGate';
 
 const TITLE = 'Waybill';
-const FIRST_HINT = 'Lay each page flat and fill the frame. One photo per page.';
-const RETAKE_HINT = 'This starts a new waybill. Photograph every page again.';
+const FIRST_HINT = 'Lay each page flat and fill the frame.\nOne photo per page.';
+const RETAKE_HINT = 'This starts a new waybill.\nPhotograph every page again.';
 const SOFT_CAP_WARNING = `More than ${WAYBILL_PHOTO_SOFT_CAP} photos will be slow to send.`;
 
 function WaybillCamera({ job }: { job: JobDetail }): ReactElement {

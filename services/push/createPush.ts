@@ -57,9 +57,8 @@ export function createPush({ gateway, storage, queryClient, getUserId }: PushDep
 
   async function fetchMissed(): Promise<void> {
     const userId = getUserId();
-    const data = await queryClient
-      .fetchInfiniteQuery({ ...notificationsQuery, staleTime: 0 })
-      .catch(() => undefined);
+    await queryClient.invalidateQueries({ ...notificationsQuery, refetchType: 'none' });
+    const data = await queryClient.fetchInfiniteQuery(notificationsQuery).catch(() => undefined);
     const notifications = data?.pages[0]?.items;
     if (notifications === undefined || userId === null || userId !== getUserId()) {
       return;

@@ -28,11 +28,12 @@ export type JobWithQueue<Job> = Job & { queueState: JobQueueState };
 export function selectEffectiveItems(items: readonly QueueItem[]): QueueItem[] {
   const refusedJobIds = new Set<string | null>();
   return items.filter((item) => {
+    const jobId = getItemJobId(item);
     if (item.state === 'rejected' && item.lastError?.photoId === undefined) {
-      refusedJobIds.add(getItemJobId(item));
+      refusedJobIds.add(jobId);
       return false;
     }
-    return item.kind === 'accept' || !refusedJobIds.has(getItemJobId(item));
+    return jobId === null || item.kind === 'accept' || !refusedJobIds.has(jobId);
   });
 }
 

@@ -22,10 +22,19 @@ function applyQueuedItem(asset: AssetWithQueue, item: QueueItem): AssetWithQueue
   if (item.kind === 'signature' && assignment?.jobId === item.job.id) {
     return { ...asset, currentAssignment: { ...assignment, canRelease: true } };
   }
+  if (item.kind === 'safety') {
+    const { asset_id: assetId, is_safe_to_operate: isSafeToOperate } = item.payload.answers;
+    return assetId === asset.id && isSafeToOperate === false
+      ? { ...asset, isOutOfService: true }
+      : asset;
+  }
   return asset;
 }
 
-/** A queued accept takes its units, and a queued signature lets the next load take them over. */
+/**
+ * A queued accept takes its units, a queued signature lets the next load take them over, and a
+ * queued report of an unsafe defect puts its unit out of service.
+ */
 export function applyQueuedItemsToAsset(
   asset: AssetResponse,
   items: readonly QueueItem[],

@@ -42,10 +42,11 @@ export function createQueryInvalidator(
     activeRoots.add(root);
     do {
       // A fetch in flight may predate the change. Cancelling it would starve a slow connection, so
-      // it finishes and is then repeated.
-      if (queryClient.isFetching(filters) > 0) {
-        requestedRoots.add(root);
-      }
+      // it finishes first.
+      const fetchingQueries = queryClient
+        .getQueryCache()
+        .findAll({ ...filters, fetchStatus: 'fetching' });
+      await Promise.allSettled(fetchingQueries.map((query) => query.promise));
       await queryClient.invalidateQueries(filters, { cancelRefetch: false });
       onRefetched();
     } while (await debounceRequests(root));

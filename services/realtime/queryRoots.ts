@@ -4,7 +4,7 @@ import type { EventType } from '../api/generated';
 export const QUERY_ROOTS_BY_EVENT_TYPE: Record<EventType | 'notification', readonly string[]> = {
   job: ['jobs', 'assets', 'permits', 'drivers', 'analytics'],
   permit: ['permits', 'jobs'],
-  asset: ['assets', 'presets'],
+  asset: ['assets', 'presets', 'safetyReports'],
   hazard: ['hazards'],
   safety_report: ['safetyReports'],
   driver: ['drivers'],

@@ -55,7 +55,7 @@ export function createSync({
   const canRequestAsDriver = (): boolean =>
     canRequest() && session.getState().user?.role === 'driver';
 
-  const prefetchDriverData = createPrefetcher(queryClient, canRequestAsDriver);
+  const prefetchDriverData = createPrefetcher(queryClient, files, canRequestAsDriver);
   const invalidator = createQueryInvalidator(queryClient, prefetchDriverData);
   const push = createPush({ gateway: device.push, storage, queryClient, getUserId });
   const queue = createQueue({

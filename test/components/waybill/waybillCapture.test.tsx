@@ -1,0 +1,192 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeCamera } from '../../../dev/standIns/fakeCamera';
+import type { TestAppOptions } from '../../support/createTestApp';
+import { buildErrorResponse } from '../../support/fakeApi';
+import { buildJobDetail } from '../../support/jobs';
+import {
+  createQueueTestApp,
+  dropConnection,
+  enqueueSignedWaybill,
+  enqueueWaybill,
+  getUnsentItems,
+  relaunchApp,
+  setOnline,
+  storePhotos,
+} from '../../support/queue';
+import { renderTestApp } from '../../support/renderApp';
+
+const JOB = buildJobDetail({ status: 'in_progress', allowedActions: ['sign'], rate: null });
+
+/** An offline driver whose phone has saved a job in progress. */
+async function createOfflineApp(options: TestAppOptions = {}) {
+  const app = await createQueueTestApp({
+    handlers: { 'GET /jobs': { items: [JOB], nextCursor: null }, 'GET /jobs/job-1': JOB },
+    ...options,
+  });
+  await jest.advanceTimersByTimeAsync(5_000);
+  await setOnline(app, false);
+  return app;
+}
+
+async function pressButton(name: string) {
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+describe('the waybill camera', () => {
+  it('queues the photos on Save and opens the signature', async () => {
+    const app = await renderTestApp(await createOfflineApp(), '/jobs/job-1/waybill');
+    await pressButton('Take photo');
+    await pressButton('Take photo');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('#1001 · 2 waybill photos saved')).toBeOnTheScreen();
+    expect(getUnsentItems(app)).toMatchObject([{ kind: 'waybill' }]);
+  });
+
+  it('deletes a photo with its file', async () => {
+    const { device } = await renderTestApp(await createOfflineApp(), '/jobs/job-1/waybill');
+    await pressButton('Take photo');
+
+    await pressButton('Delete photo 1');
+    await pressButton('Delete');
+
+    expect(screen.getByText('#1001 · 0 photos')).toBeOnTheScreen();
+    expect(device.files.listNames()).toEqual([]);
+  });
+
+  it('has the unsaved photos after a kill', async () => {
+    const app = await renderTestApp(await createOfflineApp(), '/jobs/job-1/waybill');
+    await pressButton('Take photo');
+    await screen.unmount();
+
+    await renderTestApp(await relaunchApp(app), '/jobs/job-1/waybill');
+
+    expect(await screen.findByText('#1001 · 1 photo')).toBeOnTheScreen();
+  });
+
+  it('warns past 20 photos and carries on', async () => {
+    const app = await createOfflineApp();
+    (await storePhotos(app, 20)).forEach(({ id }) =>
+      app.services.waybillDrafts.addPhoto(JOB.id, id),
+    );
+    await renderTestApp(app, '/jobs/job-1/waybill');
+
+    await pressButton('Take photo');
+
+    expect(await screen.findByText('More than 20 photos will be slow to send.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('turns the flash off for a camera that has none', async () => {
+    await renderTestApp(await createOfflineApp(), '/jobs/job-1/waybill');
+    await pressButton('Turn flash on');
+
+    await pressButton('Flip camera');
+
+    expect(screen.getByRole('button', { name: 'Turn flash on' })).toBeDisabled();
+  });
+
+  it('links to Settings when the permission is denied', async () => {
+    const app = await createOfflineApp({ camera: createFakeCamera({ permission: 'denied' }) });
+    await renderTestApp(app, '/jobs/job-1/waybill');
+
+    await pressButton('Open Settings');
+
+    expect(app.device.systemApps.wasSettingsOpened()).toBe(true);
+  });
+});
+
+describe('the signature', () => {
+  async function renderWithDrawnSignature() {
+    const app = await createOfflineApp();
+    const waybill = await enqueueWaybill(app);
+    await renderTestApp(app, '/jobs/job-1/signature');
+    const pad = await screen.findByLabelText('Signature pad');
+    await fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 320, height: 200 } } });
+    for (const locationY of [40, 80]) {
+      await fireEvent(pad, 'responderGrant', { nativeEvent: { locationX: 0, locationY } });
+      for (let locationX = 10; locationX < 150; locationX += 10) {
+        await fireEvent(pad, 'responderMove', { nativeEvent: { locationX, locationY } });
+      }
+    }
+    return { app, waybill };
+  }
+
+  it('cannot be submitted without a name', async () => {
+    await renderWithDrawnSignature();
+
+    await fireEvent.changeText(screen.getByLabelText('Signer’s name'), '  ');
+
+    expect(screen.getByRole('button', { name: 'Submit waybill' })).toBeDisabled();
+  });
+
+  it('is queued for the saved waybill', async () => {
+    const { app, waybill } = await renderWithDrawnSignature();
+    await fireEvent.changeText(screen.getByLabelText('Signer’s name'), ' R. Dunlap ');
+
+    await pressButton('Submit waybill');
+
+    expect(getUnsentItems(app)[1]).toMatchObject({
+      payload: { waybillClientId: waybill.clientId, signerName: 'R. Dunlap', padWidth: 320 },
+    });
+  });
+
+  it('stays on screen when the office takes the job away meanwhile', async () => {
+    const { app } = await renderWithDrawnSignature();
+    app.api.handlers['GET /jobs/job-1'] = buildErrorResponse(404, 'not_found');
+
+    await act(() => setOnline(app, true));
+
+    expect(screen.getByText('Type the signer’s name')).toBeOnTheScreen();
+  });
+});
+
+describe('Job detail', () => {
+  it('shows the queued photos and signature', async () => {
+    const app = await createOfflineApp();
+    await enqueueSignedWaybill(app, { photoCount: 3 });
+
+    await renderTestApp(app, '/jobs/job-1');
+
+    expect(await screen.findByText('Signed by R. Dunlap')).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: /^Open photo/ })).toHaveLength(3);
+  });
+
+  it('keeps a queued step through a refetch that lacks it', async () => {
+    const app = await createOfflineApp();
+    await enqueueSignedWaybill(app);
+    await renderTestApp(app, '/jobs/job-1');
+    app.api.handlers['POST /signatures'] = dropConnection;
+    app.api.handlers['GET /jobs/job-1'] = { ...JOB, loadDesc: 'Generator house and cables' };
+
+    await act(() => setOnline(app, true));
+
+    await screen.findByText('Generator house and cables');
+    expect(screen.getByText('Awaiting approval')).toBeOnTheScreen();
+  });
+
+  it('keeps a sent step when the signal is lost before the refetch', async () => {
+    const app = await createOfflineApp();
+    await enqueueSignedWaybill(app);
+    app.api.handlers['GET /jobs/job-1'] = dropConnection;
+    await setOnline(app, true);
+    await setOnline(app, false);
+
+    await renderTestApp(await relaunchApp(app), '/jobs/job-1');
+
+    expect(await screen.findByText('Awaiting approval')).toBeOnTheScreen();
+    expect(getUnsentItems(app)).toEqual([]);
+  });
+
+  it('offers to finish photos that were never saved', async () => {
+    const app = await createOfflineApp();
+    app.services.waybillDrafts.addPhoto(JOB.id, 'photo-1');
+    const { getPathname } = await renderTestApp(app, '/jobs/job-1');
+
+    await fireEvent.press(await screen.findByText('Finish the waybill'));
+
+    expect(getPathname()).toBe('/jobs/job-1/waybill');
+  });
+});
