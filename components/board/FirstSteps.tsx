@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 
+import { useAllAssets } from '../../hooks/useAssets';
 import { useAccessLevel } from '../../hooks/useSession';
 import { useActiveDrivers } from '../../hooks/useUsers';
 import { ListRow } from '../ui/ListRow';
@@ -27,6 +28,7 @@ function StepRow({
 export function FirstSteps(): ReactElement {
   const router = useRouter();
   const isAdmin = useAccessLevel() === 'admin';
+  const hasTruck = useAllAssets().data?.some((asset) => asset.type === 'truck');
   const hasDriver = Boolean(useActiveDrivers().data?.length);
 
   return (
@@ -37,6 +39,7 @@ export function FirstSteps(): ReactElement {
           icon="construct-outline"
           title="Add a truck"
           subtitle="Drivers choose one for each job"
+          isDone={hasTruck}
           onPress={() => router.navigate('/units/new')}
         />
         <StepRow

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useJob, useMarkJobViewed } from '../../hooks/useJobs';
 import { useJobWithQueue } from '../../hooks/useQueue';
 import { useIsOfficeUser } from '../../hooks/useSession';
+import { DriverJobActions } from '../driverJobs/DriverJobActions';
 import { JobPermitsSection } from '../permits/JobPermitsSection';
 import { AppText } from '../ui/AppText';
 import { DetailHeader } from '../ui/DetailHeader';
@@ -68,12 +69,14 @@ export function JobDetailScreen(): ReactElement {
               <JobTimeline job={loadedJob} />
               {isOfficeUser && <JobCrewSection job={loadedJob} />}
             </ScrollContent>
-            {isOfficeUser && (
+            {isOfficeUser ? (
               <OfficeJobActions
                 job={loadedJob}
                 isMenuOpen={isMenuOpen}
                 onCloseMenu={() => setIsMenuOpen(false)}
               />
+            ) : (
+              <DriverJobActions job={loadedJob} />
             )}
           </>
         )}

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { ROUTE_STATE_NAMES } from '../../constants/jobs';
 import type { JobDetail } from '../../services/api/generated';
-import { formatDimension } from '../../utils/dimensions';
 import { formatPickupCoordinates } from '../../utils/jobLabels';
 import { getJobTrip } from '../../utils/jobTrip';
 import {
   describeLegalExcess,
   findExceededLimits,
+  formatSize,
   type PartialDimensions,
 } from '../../utils/oversize';
 import { formatCount, formatList, joinDetails } from '../../utils/text';
@@ -16,10 +16,8 @@ import { LabelValueRow } from '../ui/LabelValueRow';
 import { Panel } from '../ui/Panel';
 import { SectionHeading } from '../ui/SectionHeading';
 
-function formatSize({ lengthFt, widthFt, heightFt }: PartialDimensions): string {
-  return [lengthFt, widthFt, heightFt]
-    .flatMap((feet) => (feet ? formatDimension(feet) : []))
-    .join(' × ');
+function formatKnownSize({ lengthFt, widthFt, heightFt }: PartialDimensions): string | null {
+  return lengthFt && widthFt && heightFt ? formatSize({ lengthFt, widthFt, heightFt }) : null;
 }
 
 export function JobFacts({ job }: { job: JobDetail }): ReactElement {
@@ -29,8 +27,8 @@ export function JobFacts({ job }: { job: JobDetail }): ReactElement {
     'AFE / PO': job.poNumber,
     States: formatList(job.routeStates.map((state) => ROUTE_STATE_NAMES[state])),
     'Pickup coordinates': formatPickupCoordinates(job),
-    'Load (L × W × H)': formatSize(trip.load),
-    'Measured overall': formatSize(trip.measured ?? {}),
+    'Load (L × W × H)': formatKnownSize(trip.load),
+    'Measured overall': formatKnownSize(trip.measured ?? {}),
     'On the road': joinDetails(
       job.measuredAxles !== null && formatCount(job.measuredAxles, 'axle'),
       job.measuredWeightLb ? `${formatWeight(job.measuredWeightLb)} gross` : null,

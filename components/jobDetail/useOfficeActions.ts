@@ -1,8 +1,11 @@
 import { useRouter } from 'expo-router';
 
+import { useShareTicket } from '../../hooks/useExports';
 import type { JobAction, JobDetail } from '../../services/api/generated';
+import { getErrorMessage } from '../../services/api/getErrorMessage';
 import type { ActionButtonProps } from '../ui/ActionButton';
 import type { SheetAction } from '../ui/ActionSheet';
+import { showErrorToast } from '../ui/toast';
 
 interface OfficeActions {
   /** The last one is the main action. */
@@ -16,7 +19,14 @@ export function useOfficeActions(
   openSheet: (action: JobAction) => void,
 ): OfficeActions {
   const router = useRouter();
+  const sharing = useShareTicket();
   const isAllowed = (action: JobAction): boolean => job.allowedActions.includes(action);
+
+  function shareTicket(): void {
+    sharing.mutate(job, {
+      onError: (error) => showErrorToast('Ticket not shared', getErrorMessage(error)),
+    });
+  }
 
   const actions = {
     edit: {
@@ -39,6 +49,12 @@ export function useOfficeActions(
       description: 'One more load, or a whole rig move',
       icon: 'copy-outline',
       onPress: () => router.navigate(`/jobs/new?duplicateOf=${job.id}`),
+    },
+    share: {
+      label: 'Share ticket',
+      description: 'As a PDF',
+      icon: 'share-outline',
+      onPress: shareTicket,
     },
     cancel: {
       label: 'Cancel job',
@@ -70,6 +86,9 @@ export function useOfficeActions(
         { ...actions.assign, variant: job.driverId ? 'outline' : 'primary' },
       ];
     }
+    if (job.status === 'approved') {
+      return [{ ...actions.share, isBusy: sharing.isPending }];
+    }
     return [{ ...actions.duplicate, variant: 'outline' }];
   }
 
@@ -78,6 +97,7 @@ export function useOfficeActions(
     isAllowed('assign') && actions.assign,
     isAllowed('unassign') && actions.unassign,
     actions.duplicate,
+    job.status !== 'approved' && actions.share,
     isAllowed('cancel') && actions.cancel,
   ].filter((action) => action !== false);
 

@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../e2e/support/actions';
 import { setAirplaneMode } from '../e2e/support/deviceControls';
 import { expect, test } from '../e2e/support/fixtures';
 import { captureLoadingAndError, captureScreen, captureVariants } from './support/capture';
 import { createLongNameCompany } from './support/longNames';
 import { SAMPLE_ACCOUNTS } from './support/sampleAccounts';
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).first().click();
-}
 
 async function scrollToHeading(page: Page, name: string) {
   await page
@@ -21,7 +18,7 @@ async function scrollToHeading(page: Page, name: string) {
 async function openJob(page: Page, search: string, cardText: RegExp) {
   await page.goto('/history');
   await page.getByRole('searchbox').fill(search);
-  await pressButton(page, cardText);
+  await page.getByRole('button', { name: cardText }).first().click();
   await expect(page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
 }
 
@@ -86,6 +83,7 @@ test('Job detail awaiting approval', async ({ openPhone }) => {
     await pressButton(page, button);
     await captureScreen(page, `office/job-${name}`);
     await pressButton(page, 'Close');
+    await expect(page.getByRole('dialog')).toBeHidden();
   }
 
   await scrollToHeading(page, 'Timeline');
