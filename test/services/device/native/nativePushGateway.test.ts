@@ -38,6 +38,7 @@ beforeEach(() => {
 
 test('Android gets its channel before the permission prompt', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
+  mockPermission(false);
 
   await startApp().gateway.register();
 
