@@ -57,6 +57,16 @@ it('has shown what was missed by the time a background run ends', async () => {
   expect(app.getShownTitles()).toEqual(['New job #1001']);
 });
 
+it("fetches what was missed after the phone's clock is set back", async () => {
+  const app = await createPushApp();
+  jest.setSystemTime(Date.now() - 3 * 3_600_000);
+  app.inbox.unshift(buildNotification(1));
+
+  await app.services.sync.run();
+
+  expect(app.getShownTitles()).toEqual(['New job #1001']);
+});
+
 it('does not show a missed notification that was read on another phone', async () => {
   const app = await createPushApp();
   app.inbox.unshift(buildNotification(1, { readAt: '2027-01-04T16:00:00Z' }));
