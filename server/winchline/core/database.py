@@ -3,6 +3,8 @@
 from collections.abc import AsyncIterator
 from datetime import datetime
 from enum import StrEnum
+from functools import cache
+from http import HTTPMethod
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
@@ -77,10 +79,20 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
 
 
+@cache
+def _get_autocommit_engine(engine: AsyncEngine) -> AsyncEngine:
+    return engine.execution_options(isolation_level="AUTOCOMMIT")
+
+
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield the request's session, and commit it unless the handler raises."""
     session_factory: SessionFactory = request.app.state.session_factory
-    async with session_factory() as session:
+    engine: AsyncEngine = request.app.state.engine
+    # A GET writes nothing, and at READ COMMITTED each statement takes its own snapshot anyway,
+    # so BEGIN and COMMIT would only add two round trips.
+    if request.method == HTTPMethod.GET:
+        engine = _get_autocommit_engine(engine)
+    async with session_factory(bind=engine) as session:
         yield session
         await session.commit()
         await send_queued_push_messages(session, request.app.state.push_sender)

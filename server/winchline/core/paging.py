@@ -4,13 +4,14 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cached_property
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, literal, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -77,6 +78,52 @@ def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> tuple[obje
         ) from error
 
 
+class PagedQuery:
+    """A column select that is read one page at a time, as dicts.
+
+    `sort_columns` must be selected by `statement`, be non-null and end with a unique column.
+    """
+
+    def __init__(
+        self,
+        statement: Select[*tuple[Any, ...]],
+        sort_columns: Sequence[SortColumn],
+        *,
+        descending: bool,
+    ) -> None:
+        self._sort_columns = sort_columns
+        self._descending = descending
+        self._cursor_names = [f"page_cursor_{column.key}" for column in sort_columns]
+        ordering = [column.desc() if descending else column.asc() for column in sort_columns]
+        self._first_page = statement.order_by(*ordering).limit(bindparam("page_row_count"))
+
+    @cached_property
+    def _later_page(self) -> Select[*tuple[Any, ...]]:
+        sort_key = tuple_(*self._sort_columns)
+        last_key = tuple_(*map(bindparam, self._cursor_names))
+        is_past_cursor = sort_key < last_key if self._descending else sort_key > last_key
+        return self._first_page.where(is_past_cursor)
+
+    async def fetch_page(
+        self, session: AsyncSession, page: PageParams, **parameters: object
+    ) -> RowPage:
+        parameters["page_row_count"] = page.limit + 1
+        statement = self._first_page
+        if page.cursor:
+            cursor_values = decode_cursor(page.cursor, self._sort_columns)
+            parameters.update(zip(self._cursor_names, cursor_values, strict=True))
+            statement = self._later_page
+        result = await session.execute(statement, parameters)
+        column_names = list(result.keys())
+        rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+        items = rows[: page.limit]
+        if len(rows) <= page.limit:
+            return RowPage(items=items, next_cursor=None)
+        last_values = [items[-1][str(column.key)] for column in self._sort_columns]
+        return RowPage(items=items, next_cursor=encode_cursor(last_values))
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[*tuple[Any, ...]],
@@ -85,21 +132,5 @@ async def fetch_page(
     page: PageParams,
     descending: bool = False,
 ) -> RowPage:
-    """Fetch one page of a column select, as dicts.
-
-    `sort_columns` must be selected by `statement`, be non-null and end with a unique column.
-    """
-    if page.cursor:
-        sort_key = tuple_(*sort_columns)
-        last_key = tuple_(*map(literal, decode_cursor(page.cursor, sort_columns)))
-        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
-    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    result = await session.execute(statement.order_by(*ordering).limit(page.limit + 1))
-    column_names = list(result.keys())
-    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
-
-    items = rows[: page.limit]
-    if len(rows) <= page.limit:
-        return RowPage(items=items, next_cursor=None)
-    last_values = [items[-1][str(column.key)] for column in sort_columns]
-    return RowPage(items=items, next_cursor=encode_cursor(last_values))
+    query = PagedQuery(statement, sort_columns, descending=descending)
+    return await query.fetch_page(session, page)

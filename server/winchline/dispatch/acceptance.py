@@ -97,7 +97,7 @@ async def _report_asset_conflict(
 async def _check_permit_coverage(
     session: AsyncSession, driver: Member, job: Job, request: JobAcceptRequest, now: datetime
 ) -> None:
-    permits = await load_permit_summaries(session, driver, Job.id == job.id)
+    permits = await load_permit_summaries(session, driver, [job.id])
     problems = find_permit_problems(permits[job.id])
     uncovered_states = problems.get(AttentionReason.OVERSIZE_WITHOUT_PERMIT)
     if not uncovered_states:

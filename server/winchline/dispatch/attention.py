@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import and_, bindparam, or_
 
 from winchline.accounts.models import UserStatus
 from winchline.core.roles import UserRole
@@ -27,21 +27,25 @@ class AttentionReason(StrEnum):
     ASSET_CONFLICT = "asset_conflict"
 
 
-def build_attention_conditions(now: datetime) -> dict[AttentionReason, ColumnElement[bool]]:
-    """Return the reasons that follow from an unfinished job's row, joined with Driver."""
-    is_driver_inactive = or_(Driver.status != UserStatus.ACTIVE, Driver.role != UserRole.DRIVER)
-    return {
-        AttentionReason.UNASSIGNED_DUE_SOON: and_(
-            Job.status == JobStatus.OPEN, Job.scheduled_at <= now + DUE_SOON_INTERVAL
-        ),
-        AttentionReason.WAYBILL_REJECTED: Job.status == JobStatus.REJECTED,
-        AttentionReason.DRIVER_INACTIVE: and_(
-            Job.status != JobStatus.AWAITING_APPROVAL, is_driver_inactive
-        ),
-        AttentionReason.ASSET_CONFLICT: and_(
-            Job.status == JobStatus.IN_PROGRESS, Job.has_asset_conflict
-        ),
-    }
+# The reasons that follow from an unfinished job's row, joined with Driver.
+ATTENTION_CONDITIONS = {
+    AttentionReason.UNASSIGNED_DUE_SOON: and_(
+        Job.status == JobStatus.OPEN, Job.scheduled_at <= bindparam("due_soon_until")
+    ),
+    AttentionReason.WAYBILL_REJECTED: Job.status == JobStatus.REJECTED,
+    AttentionReason.DRIVER_INACTIVE: and_(
+        Job.status != JobStatus.AWAITING_APPROVAL,
+        or_(Driver.status != UserStatus.ACTIVE, Driver.role != UserRole.DRIVER),
+    ),
+    AttentionReason.ASSET_CONFLICT: and_(
+        Job.status == JobStatus.IN_PROGRESS, Job.has_asset_conflict
+    ),
+}
+
+
+def bind_attention_time(now: datetime) -> dict[str, object]:
+    """Return the parameters of a statement that uses ATTENTION_CONDITIONS."""
+    return {"due_soon_until": now + DUE_SOON_INTERVAL}
 
 
 def find_permit_problems(

@@ -1,17 +1,25 @@
 from datetime import datetime
+from functools import cache
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import Select, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from winchline.accounts.dependencies import Member
 from winchline.accounts.models import Company
 from winchline.accounts.queries import load_blanket_permits
-from winchline.dispatch.job_summaries import add_computed_fields, select_job_cards
+from winchline.dispatch.job_summaries import (
+    add_computed_fields,
+    bind_card_parameters,
+    select_job_cards,
+)
 from winchline.dispatch.schemas import JobCardFields, JobDetail
 from winchline.jobs.models import Job
 from winchline.jobs.queries import JobNotFoundError
 from winchline.jobs.timeline import list_timeline_entries
+from winchline.jobs.viewers import UnboundMember
 from winchline.permits.queries import list_job_permits
 from winchline.waybills.service import list_job_waybills
 
@@ -19,14 +27,22 @@ _DETAIL_FIELD_NAMES = JobDetail.model_fields.keys() - JobCardFields.model_fields
 _DETAIL_COLUMNS = [column for column in Job.__table__.columns if column.key in _DETAIL_FIELD_NAMES]
 
 
+@cache
+def _select_job(user: UnboundMember) -> Select[*tuple[Any, ...]]:
+    return (
+        select_job_cards(user)
+        .add_columns(*_DETAIL_COLUMNS, Company.time_zone)
+        .join(Company, Company.id == Job.company_id)
+        .where(Job.id == bindparam("job_id"))
+    )
+
+
 async def load_job_detail(
     session: AsyncSession, user: Member, job_id: UUID, now: datetime
 ) -> JobDetail:
     result = await session.execute(
-        select_job_cards(user, now)
-        .add_columns(*_DETAIL_COLUMNS, Company.time_zone)
-        .join(Company, Company.id == Job.company_id)
-        .where(Job.id == job_id)
+        _select_job(UnboundMember(user.is_driver)),
+        bind_card_parameters(user, now) | {"job_id": job_id},
     )
     row = result.one_or_none()
     if row is None:

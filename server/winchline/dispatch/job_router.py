@@ -45,12 +45,12 @@ async def list_jobs(
     page: PageQuery,
     search_words: SearchWords,
     now: Now,
-    status: Annotated[list[JobStatus], Query(default_factory=list, max_length=len(JobStatus))],
+    status: Annotated[list[JobStatus] | None, Query()] = None,
     group: JobGroup | None = None,
     is_finished: Annotated[bool | None, Query(alias="isFinished")] = None,
 ) -> JobPage:
     """List jobs latest first, or soonest first with a group or with isFinished=false."""
-    filters = job_lists.JobFilters(status, group, is_finished, search_words)
+    filters = job_lists.JobFilters(frozenset(status or ()), group, is_finished, tuple(search_words))
     return await job_lists.list_jobs(session, user, filters, page=page, now=now)
 
 

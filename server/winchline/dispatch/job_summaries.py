@@ -9,13 +9,14 @@ from sqlalchemy import Select, and_, null, select
 from winchline.accounts.dependencies import Member
 from winchline.assets.service import Trailer, Truck
 from winchline.dispatch.attention import (
-    AttentionReason,
-    build_attention_conditions,
+    ATTENTION_CONDITIONS,
+    bind_attention_time,
     find_permit_problems,
 )
 from winchline.jobs.models import Job
 from winchline.jobs.queries import Driver, select_visible_jobs
 from winchline.jobs.transitions import get_allowed_actions
+from winchline.jobs.viewers import UnboundMember, bind_member
 from winchline.permits.schemas import PermitSummary
 from winchline.waybills.models import Waybill
 
@@ -50,21 +51,23 @@ _CARD_COLUMNS = (
     and_(Job.closed_at.is_(None), _IS_NEWEST_WAYBILL_UNSIGNED.is_(True)).label(
         "has_unsigned_waybill"
     ),
+    *(condition.label(reason.value) for reason, condition in ATTENTION_CONDITIONS.items()),
 )
 
 
-def select_job_cards(user: Member, now: datetime) -> Select[*tuple[Any, ...]]:
-    attention_columns = [
-        condition.label(reason) for reason, condition in build_attention_conditions(now).items()
-    ]
+def select_job_cards(user: UnboundMember) -> Select[*tuple[Any, ...]]:
     rate = null().label("rate") if user.is_driver else Job.rate
     return (
         select_visible_jobs(user)
-        .with_only_columns(*_CARD_COLUMNS, *attention_columns, rate)
+        .with_only_columns(*_CARD_COLUMNS, rate)
         .outerjoin(Driver, Driver.id == Job.driver_id)
         .outerjoin(Truck, Truck.id == Job.truck_id)
         .outerjoin(Trailer, Trailer.id == Job.trailer_id)
     )
+
+
+def bind_card_parameters(user: Member, now: datetime) -> dict[str, object]:
+    return bind_member(user) | bind_attention_time(now)
 
 
 def add_computed_fields(
@@ -72,12 +75,9 @@ def add_computed_fields(
 ) -> None:
     """Complete a row of select_job_cards with the fields that the database does not hold."""
     is_closed = row["closed_at"] is not None
+    row_reasons = [] if is_closed else [reason for reason in ATTENTION_CONDITIONS if row[reason]]
     permit_problems = {} if is_closed else find_permit_problems(permits)
     row["permits"] = permits
     row["allowed_actions"] = get_allowed_actions(row["status"], user.role, is_closed=is_closed)
     row["attention_states"] = permit_problems
-    row["attention_reasons"] = [
-        reason
-        for reason in AttentionReason
-        if not is_closed and (row.get(reason) or reason in permit_problems)
-    ]
+    row["attention_reasons"] = [*row_reasons, *permit_problems]

@@ -13,6 +13,7 @@ from winchline.core.errors import ConflictError, NotFoundError
 from winchline.jobs.models import Job, JobAcceptance, TimelineEntry
 from winchline.jobs.rules import JobStatus
 from winchline.jobs.transitions import JobAction, check_job_action
+from winchline.jobs.viewers import Viewer
 
 Driver = aliased(User, name="drivers")
 
@@ -30,16 +31,16 @@ class JobReassignedError(ConflictError):
     code = "job_reassigned"
 
 
-def is_job_visible(user: Member) -> ColumnElement[bool]:
+def is_job_visible(user: Viewer) -> ColumnElement[bool]:
     is_in_company = Job.company_id == user.company_id
     return and_(is_in_company, Job.driver_id == user.id) if user.is_driver else is_in_company
 
 
-def select_visible_jobs(user: Member) -> Select[Job]:
+def select_visible_jobs(user: Viewer) -> Select[Job]:
     return select(Job).where(is_job_visible(user))
 
 
-def build_job_search_conditions(user: Member, words: Iterable[str]) -> list[ColumnElement[bool]]:
+def build_job_search_conditions(user: Viewer, words: Iterable[str]) -> list[ColumnElement[bool]]:
     """Match each word in the job's text or in its driver's name."""
     conditions = []
     for word in words:

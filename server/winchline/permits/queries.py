@@ -2,11 +2,12 @@
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, and_, any_, func, select
+from sqlalchemy import ColumnElement, Select, and_, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -19,6 +20,7 @@ from winchline.jobs.models import Job
 from winchline.jobs.oversize import LEGAL_LIMITS, Dimensions, find_exceeded_limits
 from winchline.jobs.queries import Driver, build_job_search_conditions, is_job_visible
 from winchline.jobs.rules import PermitStatus, RouteState
+from winchline.jobs.viewers import UnboundMember, Viewer, bind_member
 from winchline.permits.coverage import (
     BlanketTerms,
     Coverage,
@@ -89,13 +91,13 @@ _SCOPE_CONDITIONS = {
 }
 
 
-def select_visible_permits(user: Member) -> Select[Permit]:
+def select_visible_permits(user: Viewer) -> Select[Permit]:
     return (
         select(Permit).join_from(Permit, Job, Job.id == Permit.job_id).where(is_job_visible(user))
     )
 
 
-def _select_summary_rows(user: Member) -> Select[*tuple[Any, ...]]:
+def _select_summary_rows(user: Viewer) -> Select[*tuple[Any, ...]]:
     return (
         select_visible_permits(user)
         .with_only_columns(*_SUMMARY_COLUMNS)
@@ -154,12 +156,19 @@ def _build_response(row: Mapping[Any, Any], user: Member) -> PermitResponse:
     )
 
 
+@cache
+def _select_summaries(user: UnboundMember, *, has_job_ids: bool) -> Select[*tuple[Any, ...]]:
+    job_condition = Job.id == any_(bindparam("job_ids")) if has_job_ids else _IS_CURRENT
+    return _select_summary_rows(user).where(job_condition).order_by(_STATE_INDEX)
+
+
 async def load_permit_summaries(
-    session: AsyncSession, user: Member, job_condition: ColumnElement[bool]
+    session: AsyncSession, user: Member, job_ids: list[UUID] | None = None
 ) -> defaultdict[UUID, list[PermitSummary]]:
-    """Return the permits of the jobs that meet job_condition, by job id."""
+    """Return the permits of the given jobs, or else of every unfinished job, by job id."""
     result = await session.execute(
-        _select_summary_rows(user).where(job_condition).order_by(_STATE_INDEX)
+        _select_summaries(UnboundMember(user.is_driver), has_job_ids=job_ids is not None),
+        bind_member(user) | {"job_ids": job_ids},
     )
     permits_by_job_id = defaultdict(list)
     for row in result.mappings():
