@@ -5,6 +5,7 @@ import jwt
 import pytest
 
 from tests.support.accounts import PASSWORD, build_bearer_headers, sign_in
+from winchline.accounts.access_tokens import build_signing_key
 
 
 async def sign_up(client, **overrides):
@@ -106,7 +107,9 @@ async def test_access_token_expires_after_15_minutes(client, driver_session, clo
     assert response.status_code == 401
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(build_signing_key("k" * 32), "HS256"), (None, "none")]
+)
 async def test_token_without_the_server_signature_is_refused(
     client, driver_session, key, algorithm
 ):

@@ -1,11 +1,11 @@
 import pytest
 
-from tests.support.mail import serve_smtp
+from tests.support.mail import SmtpInbox, serve_smtp
 
 
 @pytest.fixture
 async def inbox():
-    async with serve_smtp() as inbox:
+    async with serve_smtp(SmtpInbox()) as inbox:
         yield inbox
 
 

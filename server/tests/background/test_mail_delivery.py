@@ -52,10 +52,10 @@ async def test_parallel_workers_send_each_message_once(app, deliver_mail, inbox)
 async def test_refused_message_is_retried_after_a_delay(
     app, deliver_mail, inbox, clock, delay, expected_count
 ):
-    await add_mail(app)
-    inbox.is_accepting = False
+    await add_mail(app, recipient="dale@example.com")
+    inbox.refused_recipients.add("dale@example.com")
     await deliver_mail()
-    inbox.is_accepting = True
+    inbox.refused_recipients.clear()
     clock.advance(delay)
 
     await deliver_mail()
@@ -64,7 +64,8 @@ async def test_refused_message_is_retried_after_a_delay(
 
 
 async def test_undeliverable_message_does_not_hold_back_the_next(app, deliver_mail, inbox, clock):
-    await add_mail(app, recipient="not an address\n")
+    inbox.refused_recipients.add("full@example.com")
+    await add_mail(app, recipient="full@example.com")
     clock.advance(timedelta(seconds=1))
     await add_mail(app, recipient="dale@example.com")
 

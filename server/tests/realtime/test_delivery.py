@@ -40,7 +40,7 @@ async def test_event_reaches_each_phone_of_a_user_once(open_socket, company):
 
     event = await publish_job_event(company, ALL_ROLES, company.driver)
 
-    assert [await socket.collect_events() for socket in sockets] == [[event], [event]]
+    assert [await socket.collect_events("job") for socket in sockets] == [[event], [event]]
 
 
 async def test_event_of_a_rolled_back_transaction_is_not_sent(

@@ -33,19 +33,18 @@ class SmtpInbox:
 
     def __init__(self) -> None:
         self.port = 0
-        self.is_accepting = True
+        self.refused_recipients: set[str] = set()
         self.messages: list[EmailMessage] = []
 
     async def handle_DATA(self, _server, _session, envelope) -> str:  # noqa: N802 - aiosmtpd's hook.
-        if not self.is_accepting:
+        if self.refused_recipients.intersection(envelope.rcpt_tos):
             return "451 Try again later"
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
 
 
 @asynccontextmanager
-async def serve_smtp(*, port: int = 0) -> AsyncIterator[SmtpInbox]:
-    inbox = SmtpInbox()
+async def serve_smtp(inbox: SmtpInbox, *, port: int = 0) -> AsyncIterator[SmtpInbox]:
     server = await asyncio.get_running_loop().create_server(
         lambda: SMTP(inbox, hostname="localhost", enable_SMTPUTF8=True), "127.0.0.1", port
     )

@@ -18,6 +18,10 @@ class AccessClaims:
     auth_subject: UUID
 
 
+def build_signing_key(secret: str) -> jwt.Key:
+    return jwt.Key.from_secret(secret, JWT_ALGORITHM)
+
+
 def encode_access_token(user: User, *, secret: str, now: datetime) -> str:
     """role and companyId are for the app's routing; the server reads both from the database."""
     claims = {
@@ -29,7 +33,7 @@ def encode_access_token(user: User, *, secret: str, now: datetime) -> str:
         "iat": now,
         "exp": now + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, secret, algorithm=JWT_ALGORITHM)
+    return jwt.encode(claims, build_signing_key(secret))
 
 
 def decode_access_token(token: str, *, secret: str, now: datetime) -> AccessClaims:
@@ -37,7 +41,7 @@ def decode_access_token(token: str, *, secret: str, now: datetime) -> AccessClai
         # PyJWT would compare exp and iat with the system time instead of the injected clock.
         claims = jwt.decode(
             token,
-            secret,
+            build_signing_key(secret),
             algorithms=[JWT_ALGORITHM],
             audience=_AUDIENCE,
             options={

@@ -9,7 +9,7 @@ import jwt
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from winchline.accounts.access_tokens import JWT_ALGORITHM, encode_access_token
+from winchline.accounts.access_tokens import build_signing_key, encode_access_token
 from winchline.accounts.errors import InvalidRefreshTokenError
 from winchline.accounts.models import PasswordResetCode, RefreshToken, User
 from winchline.accounts.rules import REFRESH_TOKEN_LIFETIME
@@ -30,7 +30,7 @@ async def issue_session(
     predecessor: RefreshToken | None = None,
 ) -> SessionResponse:
     refresh_claims = {"aud": "refresh", "sub": str(user.id), "jti": secrets.token_urlsafe()}
-    refresh_token = jwt.encode(refresh_claims, secret, algorithm=JWT_ALGORITHM)
+    refresh_token = jwt.encode(refresh_claims, build_signing_key(secret))
     session.add(
         RefreshToken(
             token_hash=_hash_token(refresh_token),
