@@ -5,8 +5,10 @@ from contextlib import asynccontextmanager
 from typing import Any
 
 from fastapi import FastAPI
+from fastapi.openapi.constants import REF_TEMPLATE
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
+from pydantic.json_schema import models_json_schema
 
 from winchline.accounts.passwords import PasswordHasher
 from winchline.accounts.router import router as accounts_router
@@ -15,7 +17,7 @@ from winchline.assets.router import router as assets_router
 from winchline.core.body_limit import BodyLimitMiddleware
 from winchline.core.clock import Clock, SystemClock
 from winchline.core.database import create_database_engine, create_session_factory
-from winchline.core.error_handlers import ERROR_RESPONSES, add_error_handlers
+from winchline.core.error_handlers import ERROR_RESPONSES, ErrorResponse, add_error_handlers
 from winchline.core.health import router as health_router
 from winchline.core.push import PushSender
 from winchline.core.request_log import RequestLogMiddleware, configure_logging
@@ -33,7 +35,7 @@ from winchline.realtime.hub import EventHub
 from winchline.realtime.listener import listen_for_events
 from winchline.realtime.push_sender import WebSocketPushSender
 from winchline.realtime.router import router as realtime_router
-from winchline.realtime.schemas import build_message_schemas
+from winchline.realtime.schemas import ClientMessage, ServerMessage
 from winchline.safety.router import router as safety_router
 from winchline.tracking.router import router as tracking_router
 from winchline.user_management.router import router as user_management_router
@@ -61,9 +63,13 @@ ROUTERS = (
 
 class WinchlineApi(FastAPI):
     def openapi(self) -> dict[str, Any]:
-        """Add the WebSocket messages, which no HTTP operation references."""
+        """Add the error body and the WebSocket messages, which no handler's signature names."""
+        _, extra_schemas = models_json_schema(
+            [(model, "serialization") for model in (ErrorResponse, ServerMessage, ClientMessage)],
+            ref_template=REF_TEMPLATE,
+        )
         document = super().openapi()
-        document["components"]["schemas"].update(build_message_schemas())
+        document["components"]["schemas"].update(extra_schemas["$defs"])
         return document
 
 

@@ -10,6 +10,7 @@ from celery import Celery
 from celery.schedules import crontab
 
 from winchline.background import mail_delivery, purges, unseen_assignments
+from winchline.background.scheduler import ReconnectingScheduler
 from winchline.background.smtp import SmtpMailSender
 from winchline.core.clock import Clock, SystemClock
 from winchline.core.database import SessionFactory, create_database_engine, create_session_factory
@@ -71,9 +72,11 @@ def create_celery_app(
     database_broker_url = f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}"
     app = Celery("winchline", broker=settings.celery_broker_url or database_broker_url)
     app.conf.update(
+        beat_scheduler=ReconnectingScheduler,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_ignore_result=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_concurrency=2,
     )
     _add_periodic_task(app, timedelta(seconds=3), send_due_mail)

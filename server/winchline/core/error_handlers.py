@@ -7,6 +7,7 @@ from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
+from fastapi.openapi.constants import REF_TEMPLATE
 from fastapi.responses import JSONResponse
 from pydantic import Field
 from sqlalchemy.exc import OperationalError
@@ -34,9 +35,17 @@ class ErrorResponse(Schema):
     fields: dict[str, str] | None = Field(description="The problem of each invalid field, by path")
 
 
+# With "model", FastAPI would describe the errors of a PDF route as application/pdf.
+_ERROR_CONTENT = {
+    "application/json": {"schema": {"$ref": REF_TEMPLATE.format(model=ErrorResponse.__name__)}}
+}
+
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
-    "4XX": {"model": ErrorResponse, "description": "The request was refused"},
-    "5XX": {"model": ErrorResponse, "description": "The server failed; the request can be retried"},
+    "4XX": {"content": _ERROR_CONTENT, "description": "The request was refused"},
+    "5XX": {
+        "content": _ERROR_CONTENT,
+        "description": "The server failed; the request can be retried",
+    },
 }
 
 

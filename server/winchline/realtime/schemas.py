@@ -1,9 +1,8 @@
 """The messages of the WebSocket /events."""
 
-from typing import Any, Literal
+from typing import Literal
 
 from pydantic import RootModel
-from pydantic.json_schema import models_json_schema
 
 from winchline.core.events import NotificationEvent, RecordEvent
 from winchline.core.schemas import Schema
@@ -31,11 +30,3 @@ class ServerMessage(RootModel[ReadyMessage | HeartbeatMessage | RecordEvent | No
 
 class ClientMessage(RootModel[AuthenticationMessage | HeartbeatMessage]):
     pass
-
-
-def build_message_schemas() -> dict[str, Any]:
-    _, document = models_json_schema(
-        [(ServerMessage, "serialization"), (ClientMessage, "serialization")],
-        ref_template="#/components/schemas/{model}",
-    )
-    return dict(document["$defs"])
