@@ -67,6 +67,15 @@ async def test_invalid_photo_position_is_refused(driver_client, position, expect
     assert get_invalid_fields(await upload.post(driver_client)) == [expected_field]
 
 
+async def test_photo_with_an_impossible_time_is_kept_without_it(driver_client):
+    upload = SafetyUpload(photo_count=1)
+    upload.photo_metadata[0]["takenAt"] = "1904-01-01T00:00:00Z"
+
+    [photo] = (await upload.post(driver_client)).json()["photos"]
+
+    assert photo["takenAt"] is None
+
+
 async def test_parallel_repeats_file_and_notify_once(company):
     upload = SafetyUpload(photo_count=2)
 

@@ -2,11 +2,11 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, Json, WithJsonSchema, field_validator, model_validator
+from pydantic import AwareDatetime, Field, Json, WithJsonSchema, field_validator, model_validator
 
 from winchline.core.paging import Page
 from winchline.core.photos import PhotoResponse, check_unique_photo_ids
-from winchline.core.schemas import Latitude, Longitude, Schema, Timestamp
+from winchline.core.schemas import MAX_YEAR, MIN_YEAR, Latitude, Longitude, Schema, Timestamp
 from winchline.jobs.schemas import TicketNumber
 from winchline.safety.catalog import CURRENT_CATALOG_VERSION
 from winchline.safety.questions import Answers, SafetyCategory, SafetyQuestion
@@ -19,7 +19,13 @@ class SafetyPhotoMetadata(Schema):
     id: UUID
     lat: Latitude | None = None
     lng: Longitude | None = None
-    taken_at: Timestamp | None = None
+    taken_at: AwareDatetime | None = None
+
+    @field_validator("taken_at")
+    @classmethod
+    def drop_impossible_time(cls, taken_at: datetime | None) -> datetime | None:
+        """A library photo from a camera with an unset clock must not cost the whole report."""
+        return taken_at if taken_at and MIN_YEAR < taken_at.year <= MAX_YEAR else None
 
     @model_validator(mode="after")
     def check_position(self) -> Self:
