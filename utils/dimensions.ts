@@ -46,16 +46,16 @@ export function parseDimension(text: string): ParseResult<number> {
     const inches = Number(combinedMatch[2]);
     return inches < INCHES_PER_FOOT
       ? { value: roundDimension(Number(combinedMatch[1]) + inches / INCHES_PER_FOOT) }
-      : { error: 'Inches must be under 12' };
+      : { error: 'Inches must be under 12.' };
   }
 
   if (METRIC_PATTERN.test(normalizedText)) {
-    return { error: 'Use feet and inches, not metric' };
+    return { error: 'Use feet and inches, not metric.' };
   }
   if (/\d, ?\d/.test(normalizedText)) {
-    return { error: 'Leave out the comma: 13′ 6″ or 13.5' };
+    return { error: 'Leave out the comma: 13′ 6″ or 13.5.' };
   }
-  return { error: 'Enter feet and inches, like 13′ 6″' };
+  return { error: 'Enter feet and inches, like 13′ 6″.' };
 }
 
 /** 13.5 becomes "13′ 6″". */

@@ -111,10 +111,11 @@ export function getPermitBadge(
     const label = `No ${formatPermitName(uncoveredStates, { conjunction: 'or' })}`;
     return { label, tone: 'warning', icon: 'warning' };
   }
-  if (route.length === 0 || !detail) {
+  const states = listStates(route);
+  const isEveryStateChecked = states.every((state) => detail?.routeStates.includes(state));
+  if (states.length === 0 || !isEveryStateChecked) {
     return null;
   }
-  const states = listStates(route);
   const label = states.includes('other') ? 'Permits issued' : `${formatPermitName(states)} issued`;
   return { label, tone: 'success', icon: 'checkmark-circle' };
 }

@@ -24,13 +24,13 @@ function findMeasurementError(dimension: Dimension, text: string): string | unde
     return error;
   }
   if (value <= 0) {
-    return 'Must be more than zero';
+    return 'Must be more than zero.';
   }
   if (value > MAX_VALUES[dimension]) {
-    const maxText = `At most ${formatMeasurement(dimension, MAX_VALUES[dimension])}`;
-    const mayBeInches = dimension !== 'weight' && /^\d+$/.test(text);
+    const maxText = `At most ${formatMeasurement(dimension, MAX_VALUES[dimension])}.`;
+    const mayBeInches = dimension !== 'weight' && value / INCHES_PER_FOOT <= MAX_VALUES[dimension];
     return mayBeInches
-      ? `${maxText}. ${text} inches is ${formatDimension(value / INCHES_PER_FOOT)}`
+      ? `${maxText} ${value} inches is ${formatDimension(value / INCHES_PER_FOOT)}.`
       : maxText;
   }
   return undefined;
@@ -45,7 +45,7 @@ export function createMeasurementSchema(
     .defined()
     .test('measurement', (text, context) => {
       if (text.trim() === '') {
-        return isOptional || context.createError({ message: `Enter the ${dimension}` });
+        return isOptional || context.createError({ message: `Enter the ${dimension}.` });
       }
       const message = findMeasurementError(dimension, text.trim());
       return message === undefined || context.createError({ message });

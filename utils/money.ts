@@ -6,10 +6,10 @@ import { collapseWhitespace } from './text';
 export function parseMoney(text: string): ParseResult<string> {
   const digits = splitDecimalDigits(collapseWhitespace(text).replace(/^\$ ?| ?(\$|usd)$/gi, ''));
   if (!digits) {
-    return { error: 'Enter dollars, like $2,400' };
+    return { error: 'Enter dollars, like $2,400.' };
   }
   if (digits.fractionDigits.length > 2) {
-    return { error: 'Use two digits for cents and a comma for thousands' };
+    return { error: 'Use two digits for cents and a comma for thousands.' };
   }
   return { value: `${digits.integerDigits}.${digits.fractionDigits.padEnd(2, '0')}` };
 }

@@ -1,6 +1,6 @@
 import { mixed, number, object, type InferType } from 'yup';
 
-import type { AssetCreate, AssetResponse, AssetType } from '../services/api/generated';
+import type { AssetCreate, AssetResponse, AssetType, AssetUpdate } from '../services/api/generated';
 import { createNameSchema } from './accountSchemas';
 import { formatDimension } from './dimensions';
 import { createMeasurementSchema, readFeet, readPounds } from './measurementSchemas';
@@ -48,4 +48,11 @@ export function buildAssetRequest(values: UnitFormValues): AssetCreate {
     heightFt: readFeet(values.heightFt),
     emptyWeightLb: readPounds(values.emptyWeightLb),
   };
+}
+
+export function pickChangedFields(request: AssetCreate, originalAsset: AssetResponse): AssetUpdate {
+  const originalValues: Record<string, unknown> = { ...originalAsset };
+  return Object.fromEntries(
+    Object.entries(request).filter(([name, value]) => value !== originalValues[name]),
+  );
 }

@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useDeclineJob } from '../../hooks/useDriverJobs';
 import { useGoBack } from '../../hooks/useGoBack';
 import type { JobDetail } from '../../services/api/generated';
-import { getErrorMessage } from '../../services/api/getErrorMessage';
 import { getNextDriverAction } from '../../utils/driverActions';
 import { ActionBar } from '../ui/ActionBar';
 import { ActionButton } from '../ui/ActionButton';
 import { ReasonSheet } from '../ui/ReasonSheet';
-import { showSuccessToast } from '../ui/toast';
+import { useSheetMutation } from '../ui/useSheetMutation';
 import { NextActionButton } from './NextActionButton';
 
 const DECLINE_REASONS = ['Out of hours', 'Truck is down', 'Can’t make the time', 'Off today'];
@@ -16,15 +15,14 @@ const DECLINE_REASONS = ['Out of hours', 'Truck is down', 'Can’t make the time
 /** The footer of Job detail for the job's driver. */
 export function DriverJobActions({ job }: { job: JobDetail }): ReactElement | null {
   const goBack = useGoBack();
-  const { mutate: declineJob, isPending, error } = useDeclineJob(job.id);
   const [isDeclining, setIsDeclining] = useState(false);
   const nextAction = getNextDriverAction(job);
-
-  function leaveDeclinedJob(): void {
-    setIsDeclining(false);
-    showSuccessToast(`#${job.ticketNumber} declined`, 'Dispatch has been told.');
-    goBack();
-  }
+  const { send: declineJob, sheetProps } = useSheetMutation({
+    mutation: useDeclineJob(job.id),
+    successMessage: `#${job.ticketNumber} declined`,
+    onClose: () => setIsDeclining(false),
+    onSuccess: goBack,
+  });
 
   if (!nextAction) {
     return null;
@@ -44,10 +42,8 @@ export function DriverJobActions({ job }: { job: JobDetail }): ReactElement | nu
         suggestions={DECLINE_REASONS}
         confirmLabel="Decline job"
         isDestructive
-        isBusy={isPending}
-        error={error ? getErrorMessage(error) : undefined}
-        onConfirm={(reason) => declineJob(reason, { onSuccess: leaveDeclinedJob })}
-        onClose={() => setIsDeclining(false)}
+        onConfirm={declineJob}
+        {...sheetProps}
       />
     </>
   );

@@ -26,7 +26,7 @@ export function FeaturedJobCard({ job }: { job: DriverJob }): ReactElement {
   const permitBadge = usePermitBadge(job);
   const nextAction = getNextDriverAction(job);
   const isInProgress = job.status === 'in_progress';
-  const details = joinDetails(job.customer, isInProgress ? formatJobUnits(job) : scheduledTime);
+  const details = joinDetails(!isInProgress && scheduledTime, job.customer, formatJobUnits(job));
 
   return (
     <Panel

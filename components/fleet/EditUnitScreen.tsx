@@ -1,27 +1,32 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useAsset } from '../../hooks/useAssets';
-import { updateAsset } from '../../services/api/generated';
-import { buildUnitFormValues } from '../../utils/unitForm';
-import { DetailHeader } from '../ui/DetailHeader';
-import { QueryView } from '../ui/QueryView';
-import { ScreenContainer } from '../ui/ScreenContainer';
+import { updateAsset, type AssetResponse } from '../../services/api/generated';
+import { buildUnitFormValues, pickChangedFields } from '../../utils/unitForm';
+import { QueryScreen } from '../ui/QueryScreen';
 import { UnitForm } from './UnitForm';
+
+const TITLE = 'Edit unit';
+
+function EditUnitForm({ asset }: { asset: AssetResponse }): ReactElement {
+  // Only the fields changed here are sent, so that a colleague's edit of the others is kept.
+  const [originalAsset] = useState(asset);
+  return (
+    <UnitForm
+      title={TITLE}
+      defaultValues={buildUnitFormValues(originalAsset)}
+      saveAsset={(request) => updateAsset(asset.id, pickChangedFields(request, originalAsset))}
+    />
+  );
+}
 
 export function EditUnitScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useAsset(id);
   return (
-    <ScreenContainer header={<DetailHeader title="Edit unit" subtitle={query.data?.unitNumber} />}>
-      <QueryView query={query}>
-        {(asset) => (
-          <UnitForm
-            defaultValues={buildUnitFormValues(asset)}
-            saveAsset={(request) => updateAsset(id, request)}
-          />
-        )}
-      </QueryView>
-    </ScreenContainer>
+    <QueryScreen title={TITLE} query={query}>
+      {(asset) => <EditUnitForm asset={asset} />}
+    </QueryScreen>
   );
 }

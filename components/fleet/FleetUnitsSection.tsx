@@ -29,7 +29,7 @@ function EmptyFleetView(): ReactElement {
         <ListRow
           icon="download-outline"
           title="Import a spreadsheet"
-          subtitle="Add the whole fleet from CSV or Excel"
+          subtitle="From a CSV or Excel file"
           onPress={() => router.navigate('/units/import')}
         />
       </Panel>

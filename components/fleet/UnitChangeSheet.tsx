@@ -7,9 +7,7 @@ import {
   updateAsset,
   type AssetResponse,
 } from '../../services/api/generated';
-import { getErrorMessage } from '../../services/api/getErrorMessage';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { showSuccessToast } from '../ui/toast';
+import { MutationSheet } from '../ui/MutationSheet';
 
 export type UnitChange = 'release' | 'repair' | 'retire' | 'restore';
 
@@ -62,23 +60,18 @@ interface UnitChangeSheetProps {
 
 export function UnitChangeSheet({ asset, change, onClose }: UnitChangeSheetProps): ReactElement {
   const { question, message, confirmLabel, result, sendRequest } = UNIT_CHANGES[change];
-  const { mutate, isPending, error } = useAssetMutation(sendRequest);
-
-  function finishChange(): void {
-    showSuccessToast(`${asset.unitNumber} ${result}`);
-    onClose();
-  }
+  const mutation = useAssetMutation(sendRequest);
 
   return (
-    <ConfirmSheet
+    <MutationSheet
       isVisible
       title={`${question} ${asset.unitNumber}?`}
       message={message}
       confirmLabel={confirmLabel}
       isDestructive={change === 'retire'}
-      isBusy={isPending}
-      error={error ? getErrorMessage(error) : undefined}
-      onConfirm={() => mutate(asset.id, { onSuccess: finishChange })}
+      mutation={mutation}
+      input={asset.id}
+      successMessage={`${asset.unitNumber} ${result}`}
       onClose={onClose}
     />
   );

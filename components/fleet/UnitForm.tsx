@@ -9,19 +9,18 @@ import { AssetType, type AssetCreate, type AssetResponse } from '../../services/
 import { MAX_ASSET_AXLES } from '../../services/api/generated/rules';
 import { getHeightLabel } from '../../utils/assetLabels';
 import { buildAssetRequest, unitFormSchema, type UnitFormValues } from '../../utils/unitForm';
+import { AxleCountField } from '../measurements/AxleCountField';
 import { DimensionField } from '../measurements/DimensionField';
 import { WeightField } from '../measurements/WeightField';
-import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { ColumnRow } from '../ui/ColumnRow';
-import { FormContainer } from '../ui/FormContainer';
+import { DetailHeader } from '../ui/DetailHeader';
 import { FormTextField } from '../ui/FormTextField';
-import { NumberStepper } from '../ui/NumberStepper';
 import { Panel } from '../ui/Panel';
 import { SectionHeading } from '../ui/SectionHeading';
+import { SubmitFormScreen } from '../ui/SubmitFormScreen';
 import { showSuccessToast } from '../ui/toast';
-import { useDiscardGuard } from '../ui/useDiscardGuard';
 
 const TYPE_OPTIONS = Object.values(AssetType).map((value) => ({
   value,
@@ -29,35 +28,31 @@ const TYPE_OPTIONS = Object.values(AssetType).map((value) => ({
 }));
 
 interface UnitFormProps {
+  title: string;
   defaultValues: UnitFormValues;
   saveAsset: (request: AssetCreate) => Promise<AssetResponse>;
 }
 
-export function UnitForm({ defaultValues, saveAsset }: UnitFormProps): ReactElement {
+export function UnitForm({ title, defaultValues, saveAsset }: UnitFormProps): ReactElement {
   const goBack = useGoBack();
   const saveMutation = useAssetMutation(saveAsset);
-  const { control, submit, isDirty, isSubmitting, error } = useSubmitForm({
+  const form = useSubmitForm({
     schema: unitFormSchema,
     defaultValues,
     fieldByErrorCode: { unit_number_taken: 'unitNumber', asset_in_use: 'type' },
     onSubmit: saveUnit,
   });
-  const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
+  const { control } = form;
   const { field: typeField, fieldState: typeState } = useController({ control, name: 'type' });
-  const { field: axlesField } = useController({ control, name: 'axles' });
 
   async function saveUnit(values: UnitFormValues): Promise<void> {
     const asset = await saveMutation.mutateAsync(buildAssetRequest(values));
     showSuccessToast(`${asset.unitNumber} saved`);
-    allowLeaving();
     goBack();
   }
 
   return (
-    <FormContainer
-      error={error}
-      footer={<ActionButton label="Save unit" isBusy={isSubmitting} shouldGrow onPress={submit} />}
-    >
+    <SubmitFormScreen form={form} header={<DetailHeader title={title} />} submitLabel="Save unit">
       <Panel>
         <ChoiceChips
           label="Type"
@@ -87,20 +82,13 @@ export function UnitForm({ defaultValues, saveAsset }: UnitFormProps): ReactElem
             name="heightFt"
             label={getHeightLabel(typeField.value)}
           />
-          <NumberStepper
-            label="Axles"
-            value={axlesField.value}
-            onChange={axlesField.onChange}
-            min={1}
-            max={MAX_ASSET_AXLES}
-          />
+          <AxleCountField control={control} name="axles" max={MAX_ASSET_AXLES} />
         </ColumnRow>
         <WeightField control={control} name="emptyWeightLb" label="Empty weight" />
         <AppText variant="secondary" color="muted">
           Type feet and inches as 8-6 or 8.5. These fill in the driver’s estimate of the loaded rig.
         </AppText>
       </Panel>
-      {discardSheet}
-    </FormContainer>
+    </SubmitFormScreen>
   );
 }

@@ -10,17 +10,16 @@ import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { createNameSchema } from '../../utils/accountSchemas';
 import { describeAsset } from '../../utils/assetLabels';
 import { filterUnitsByKind, type DriverUnit } from '../../utils/unitAvailability';
-import { ActionButton } from '../ui/ActionButton';
 import { DetailHeader } from '../ui/DetailHeader';
-import { FormContainer } from '../ui/FormContainer';
 import { FormTextField } from '../ui/FormTextField';
 import { Panel } from '../ui/Panel';
-import { QueryView } from '../ui/QueryView';
-import { ScreenContainer } from '../ui/ScreenContainer';
+import { QueryScreen } from '../ui/QueryScreen';
 import { SelectField } from '../ui/SelectField';
 import type { SelectOption } from '../ui/SelectSheet';
+import { SubmitFormScreen } from '../ui/SubmitFormScreen';
 import { showSuccessToast } from '../ui/toast';
-import { useDiscardGuard } from '../ui/useDiscardGuard';
+
+const TITLE = 'Add preset';
 
 const presetSchema = object({
   name: createNameSchema('Enter a name for the preset.'),
@@ -36,29 +35,23 @@ function PresetForm({ units }: { units: readonly DriverUnit[] }): ReactElement {
   const goBack = useGoBack();
   const [clientId] = useState(() => createUuid());
   const { mutateAsync: createPreset } = useCreatePreset();
-  const { control, submit, isDirty, isSubmitting, error } = useSubmitForm({
+  const form = useSubmitForm({
     schema: presetSchema,
     defaultValues: { name: '', truckId: '', trailerId: null },
     onSubmit: savePreset,
   });
-  const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
+  const { control } = form;
   const { field: truckField, fieldState: truckState } = useController({ control, name: 'truckId' });
   const { field: trailerField } = useController({ control, name: 'trailerId' });
 
   async function savePreset(values: InferType<typeof presetSchema>): Promise<void> {
     await createPreset({ ...values, clientId });
     showSuccessToast('Preset saved');
-    allowLeaving();
     goBack();
   }
 
   return (
-    <FormContainer
-      error={error}
-      footer={
-        <ActionButton label="Save preset" isBusy={isSubmitting} shouldGrow onPress={submit} />
-      }
-    >
+    <SubmitFormScreen form={form} header={<DetailHeader title={TITLE} />} submitLabel="Save preset">
       <Panel>
         <FormTextField control={control} name="name" label="Preset name" />
         <SelectField
@@ -79,16 +72,15 @@ function PresetForm({ units }: { units: readonly DriverUnit[] }): ReactElement {
           onChange={trailerField.onChange}
         />
       </Panel>
-      {discardSheet}
-    </FormContainer>
+    </SubmitFormScreen>
   );
 }
 
 export function NewPresetScreen(): ReactElement {
   const query = useAllAssets();
   return (
-    <ScreenContainer header={<DetailHeader title="Add preset" />}>
-      <QueryView query={query}>{(units) => <PresetForm units={units} />}</QueryView>
-    </ScreenContainer>
+    <QueryScreen title={TITLE} query={query}>
+      {(units) => <PresetForm units={units} />}
+    </QueryScreen>
   );
 }

@@ -3,13 +3,12 @@ import { useState, type ReactElement } from 'react';
 
 import { useDeletePreset, usePresets } from '../../hooks/usePresets';
 import type { PresetResponse } from '../../services/api/generated';
-import { getErrorMessage } from '../../services/api/getErrorMessage';
 import { formatJobUnits } from '../../utils/jobLabels';
 import { joinDetails } from '../../utils/text';
 import { EmptyDrawing } from '../drawings/EmptyDrawing';
 import { ActionBar } from '../ui/ActionBar';
 import { ActionButton } from '../ui/ActionButton';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { MutationSheet } from '../ui/MutationSheet';
 import { DetailHeader } from '../ui/DetailHeader';
 import { EmptyView } from '../ui/EmptyView';
 import { IconButton } from '../ui/IconButton';
@@ -17,39 +16,11 @@ import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
 import { Panel } from '../ui/Panel';
 import { ScreenContainer } from '../ui/ScreenContainer';
-import { showSuccessToast } from '../ui/toast';
-
-interface DeletePresetSheetProps {
-  preset: PresetResponse;
-  onClose: () => void;
-}
-
-function DeletePresetSheet({ preset, onClose }: DeletePresetSheetProps): ReactElement {
-  const { mutate: deletePreset, isPending, error } = useDeletePreset();
-
-  function finishDeletion(): void {
-    showSuccessToast('Preset deleted');
-    onClose();
-  }
-
-  return (
-    <ConfirmSheet
-      isVisible
-      title={`Delete “${preset.name}”?`}
-      message="Its units stay in the fleet."
-      confirmLabel="Delete preset"
-      isDestructive
-      isBusy={isPending}
-      error={error ? getErrorMessage(error) : undefined}
-      onConfirm={() => deletePreset(preset.id, { onSuccess: finishDeletion })}
-      onClose={onClose}
-    />
-  );
-}
 
 export function PresetsScreen(): ReactElement {
   const router = useRouter();
   const query = usePresets();
+  const deleteMutation = useDeletePreset();
   const presets = query.data ?? [];
   const [presetToDelete, setPresetToDelete] = useState<PresetResponse | null>(null);
   const addAction = { label: 'Add preset', onPress: () => router.navigate('/presets/new') };
@@ -96,7 +67,17 @@ export function PresetsScreen(): ReactElement {
         }
       />
       {presetToDelete && (
-        <DeletePresetSheet preset={presetToDelete} onClose={() => setPresetToDelete(null)} />
+        <MutationSheet
+          isVisible
+          title={`Delete “${presetToDelete.name}”?`}
+          message="Its units stay in the fleet."
+          confirmLabel="Delete preset"
+          isDestructive
+          mutation={deleteMutation}
+          input={presetToDelete.id}
+          successMessage="Preset deleted"
+          onClose={() => setPresetToDelete(null)}
+        />
       )}
     </ScreenContainer>
   );

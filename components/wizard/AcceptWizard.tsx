@@ -23,7 +23,7 @@ const STEP_TITLES: Record<WizardStep, string> = {
   truck: 'Choose a truck',
   trailer: 'Confirm the trailer',
   measurements: 'Verify measurements',
-  confirm: 'Ready to roll',
+  confirm: 'Review and confirm',
 };
 
 export function AcceptWizard({ job }: { job: JobDetail }): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 
 import { MAX_COMBINED_AXLES } from '../../services/api/generated/rules';
 import {
@@ -8,12 +7,12 @@ import {
   formatMeasurement,
   type Dimension,
 } from '../../utils/oversize';
+import { AxleCountField } from '../measurements/AxleCountField';
 import { DimensionField } from '../measurements/DimensionField';
 import { WeightField } from '../measurements/WeightField';
 import { AppText } from '../ui/AppText';
 import { ColumnRow } from '../ui/ColumnRow';
 import { FormContainer } from '../ui/FormContainer';
-import { NumberStepper } from '../ui/NumberStepper';
 import { Panel } from '../ui/Panel';
 import { MeasurementDrawing } from './MeasurementDrawing';
 import { OversizeWarning } from './OversizeWarning';
@@ -28,7 +27,6 @@ interface MeasurementStepProps {
 
 export function MeasurementStep({ wizard, rig, onBack }: MeasurementStepProps): ReactElement {
   const { control, values, measured } = wizard;
-  const { field: axlesField } = useController({ control, name: 'axles' });
   const exceededLimits = findExceededLimits({ load: measured });
 
   function renderField(dimension: Dimension, label: string): ReactElement {
@@ -61,20 +59,21 @@ export function MeasurementStep({ wizard, rig, onBack }: MeasurementStepProps): 
         </ColumnRow>
         <ColumnRow>
           {renderField('height', 'Height')}
-          <NumberStepper
-            label="Axles"
-            value={axlesField.value}
-            onChange={axlesField.onChange}
-            min={1}
-            max={MAX_COMBINED_AXLES}
-          />
+          <AxleCountField control={control} name="axles" max={MAX_COMBINED_AXLES} />
         </ColumnRow>
         {renderField('weight', 'Gross weight')}
+        {!rig.trailer && (
+          <AppText variant="secondary" color="muted">
+            The estimated height leaves out the truck’s bed. Measure from the ground.
+          </AppText>
+        )}
       </Panel>
       <OversizeWarning wizard={wizard} />
-      <AppText variant="secondary" color="muted">
-        These start as an estimate. Correct them to what you measure on the loaded rig.
-      </AppText>
+      {!wizard.notice && (
+        <AppText variant="secondary" color="muted">
+          These start as an estimate. Correct them to what you measure on the loaded rig.
+        </AppText>
+      )}
     </FormContainer>
   );
 }

@@ -94,10 +94,13 @@ export function useAcceptWizard(job: JobDetail, units: readonly DriverUnit[]): A
   const warningText = notice?.acknowledgement ? `${notice.title} ${notice.message}` : null;
   const isAcknowledged = warningText !== null && warningText === acknowledgedText;
   const needsAcknowledgement = warningText !== null && !isAcknowledged;
+  const isAccepting = acceptMutation.isPending || acceptMutation.isSuccess;
 
   function goToStep(nextStep: WizardStep): void {
-    setError(undefined);
-    setStep(nextStep);
+    if (!isAccepting) {
+      setError(undefined);
+      setStep(nextStep);
+    }
   }
 
   function showRefusal(refusal: unknown, { truck, trailer }: Rig): void {
@@ -155,7 +158,7 @@ export function useAcceptWizard(job: JobDetail, units: readonly DriverUnit[]): A
     notice,
     isAcknowledged,
     error,
-    isAccepting: acceptMutation.isPending || acceptMutation.isSuccess,
+    isAccepting,
     goToStep,
     acceptJob,
     selectUnits(changes) {

@@ -38,6 +38,8 @@ test('jobs that fail to load', async ({ company, openPhone }) => {
   // Signing in opens the Jobs tab, which would otherwise save the list.
   await phone.route(/\/jobs\?/, (route) => route.abort());
   await signInAs(phone, company.driver);
+  await expect(phone.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(phone, 'driver/jobs-unreachable');
   await captureLoadingAndError(phone, 'driver/jobs', { appPath: '/jobs', apiPath: '/jobs' });
 });
 

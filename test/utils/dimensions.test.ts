@@ -2,10 +2,10 @@ import { formatDimension, parseDimension } from '../../utils/dimensions';
 import cases from '../fixtures/typedDimensions.json';
 
 const ERRORS_BY_CAUSE: Record<string, string> = {
-  unreadable: 'Enter feet and inches, like 13′ 6″',
-  inches_out_of_range: 'Inches must be under 12',
-  comma: 'Leave out the comma: 13′ 6″ or 13.5',
-  metric: 'Use feet and inches, not metric',
+  unreadable: 'Enter feet and inches, like 13′ 6″.',
+  inches_out_of_range: 'Inches must be under 12.',
+  comma: 'Leave out the comma: 13′ 6″ or 13.5.',
+  metric: 'Use feet and inches, not metric.',
 };
 
 describe('parseDimension', () => {

@@ -12,7 +12,7 @@ describe('parseMoney', () => {
   });
 
   it.each(['', 'call', '-5', '24,00'])('refuses %p', (text) => {
-    expect(parseMoney(text)).toEqual({ error: 'Enter dollars, like $2,400' });
+    expect(parseMoney(text)).toEqual({ error: 'Enter dollars, like $2,400.' });
   });
 
   it('names the cause when a period may separate thousands', () => {

@@ -2,9 +2,9 @@ import { formatWeight, parseWeight } from '../../utils/weights';
 import cases from '../fixtures/typedWeights.json';
 
 const ERRORS_BY_CAUSE: Record<string, string> = {
-  unreadable: 'Enter pounds, like 46,000',
-  period_separator: 'Use a comma for thousands, like 46,000',
-  metric: 'Use pounds, not metric',
+  unreadable: 'Enter pounds, like 46,000.',
+  period_separator: 'Use a comma for thousands, like 46,000.',
+  metric: 'Use pounds, not metric.',
 };
 
 describe('parseWeight', () => {

@@ -1,0 +1,143 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { buildAssetPage, buildFloat, buildPreset, buildTruck } from '../../support/assets';
+import { buildErrorResponse, buildPage, type FakeHandler } from '../../support/fakeApi';
+import { buildJobDetail } from '../../support/jobs';
+import { renderApp } from '../../support/renderApp';
+
+const ACCEPT_ROUTE = 'POST /jobs/job-1/accept';
+const job = buildJobDetail({
+  status: 'assigned',
+  allowedActions: ['accept', 'decline'],
+  firstViewedAt: '2027-01-04T15:00:00Z',
+});
+
+async function press(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function openWizard(handlers: Record<string, FakeHandler> = {}) {
+  const app = await renderApp({
+    path: '/jobs',
+    handlers: {
+      'GET /jobs': buildPage([job]),
+      'GET /jobs/job-1': job,
+      'GET /assets': buildAssetPage([buildTruck(), buildFloat()]),
+      'GET /presets': buildPage([]),
+      [ACCEPT_ROUTE]: job,
+      ...handlers,
+    },
+  });
+  await press('button', 'Accept job');
+  return app;
+}
+
+async function openMeasurements(handlers?: Record<string, FakeHandler>) {
+  const app = await openWizard(handlers);
+  await press('radio', /T-410/);
+  await press('button', 'Continue');
+  await press('radio', /F-22/);
+  await press('button', 'Continue');
+  return app;
+}
+
+it('sends the estimate with the driver’s correction', async () => {
+  const { api } = await openMeasurements();
+
+  await fireEvent.changeText(screen.getByLabelText('Height'), '13’9”');
+  await press('button', 'Continue');
+  await press('button', 'Confirm and go');
+
+  await waitFor(() => expect(api.getRequests(ACCEPT_ROUTE)).toHaveLength(1));
+  expect(api.getRequests(ACCEPT_ROUTE)[0]?.body).toEqual({
+    clientId: expect.any(String),
+    truckId: 'truck-1',
+    trailerId: 'float-1',
+    measuredLengthFt: 64,
+    measuredWidthFt: 8.5,
+    measuredHeightFt: 13.75,
+    measuredWeightLb: 75_200,
+    measuredAxles: 6,
+    oversizeAcknowledged: false,
+  });
+});
+
+it('applies a preset’s trailer in the next step', async () => {
+  await openWizard({ 'GET /presets': buildPage([buildPreset()]) });
+
+  await press('button', /Rig move/);
+
+  expect(await screen.findByRole('radio', { name: /F-22/ })).toBeChecked();
+});
+
+it('goes back one step on a back gesture', async () => {
+  await openMeasurements();
+
+  await act(() => router.back());
+
+  expect(await screen.findByText('Confirm the trailer')).toBeOnTheScreen();
+});
+
+it('estimates again for another rig and keeps only the corrected value', async () => {
+  await openMeasurements();
+  await fireEvent.changeText(screen.getByLabelText('Width'), '8-2');
+
+  await press('button', 'Back');
+  await press('radio', /No trailer/);
+  await press('button', 'Continue');
+
+  expect(screen.getByLabelText('Width')).toHaveDisplayValue('8-2');
+  expect(screen.getByLabelText('Length')).toHaveDisplayValue('30′ 0″');
+});
+
+it('stays on the measurements until the oversize warning is acknowledged', async () => {
+  await openMeasurements();
+  await fireEvent.changeText(screen.getByLabelText('Width'), '10');
+
+  await press('button', 'Continue');
+
+  expect(await screen.findByText(/check its box to go on/)).toBeOnTheScreen();
+  expect(screen.getByText('Verify measurements')).toBeOnTheScreen();
+});
+
+it('asks again when the acknowledged measurement changes', async () => {
+  await openMeasurements();
+  await fireEvent.changeText(screen.getByLabelText('Width'), '10');
+  await press('checkbox', /I understand/);
+
+  await fireEvent.changeText(screen.getByLabelText('Width'), '14');
+
+  expect(screen.getByRole('checkbox', { name: /I understand/ })).not.toBeChecked();
+});
+
+it('shows the warning when the server knows of an oversize flag that the phone did not', async () => {
+  const { api } = await openMeasurements({
+    [ACCEPT_ROUTE]: buildErrorResponse(409, 'oversize_not_acknowledged'),
+  });
+  await press('button', 'Continue');
+  api.handlers['GET /jobs/job-1'] = { ...job, isFlaggedOversize: true };
+
+  await press('button', 'Confirm and go');
+
+  expect(await screen.findByText('Oversize with no TX permit')).toBeOnTheScreen();
+});
+
+it('saves the rig as a preset named after its units', async () => {
+  const { api } = await openMeasurements({ 'POST /presets': buildPreset() });
+  await press('button', 'Continue');
+
+  await fireEvent(
+    await screen.findByRole('switch', { name: /Save as preset/ }),
+    'valueChange',
+    true,
+  );
+  await press('button', 'Confirm and go');
+
+  await waitFor(() => expect(api.getRequests('POST /presets')).toHaveLength(1));
+  expect(api.getRequests('POST /presets')[0]?.body).toEqual({
+    name: 'T-410 + F-22',
+    truckId: 'truck-1',
+    trailerId: 'float-1',
+  });
+});

@@ -1,0 +1,22 @@
+import type { JobSummary } from '../../services/api/generated';
+import { getNextDriverAction } from '../../utils/driverActions';
+import { buildJobSummary } from '../support/jobs';
+
+it.each<[string, string, Partial<JobSummary>]>([
+  ['Accept job', '/jobs/job-1/accept', { status: 'assigned', allowedActions: ['accept'] }],
+  ['Capture waybill', '/jobs/job-1/waybill', { status: 'in_progress', allowedActions: ['sign'] }],
+  ['Redo waybill', '/jobs/job-1/waybill', { status: 'rejected', allowedActions: ['sign'] }],
+  [
+    'Finish signature',
+    '/jobs/job-1/signature',
+    { allowedActions: ['sign'], hasUnsignedWaybill: true },
+  ],
+])('leads from "%s" to %s', (label, path, overrides) => {
+  expect(getNextDriverAction(buildJobSummary(overrides))).toMatchObject({ label, path });
+});
+
+it('has no action for a job that awaits approval', () => {
+  const job = buildJobSummary({ status: 'awaiting_approval', allowedActions: [] });
+
+  expect(getNextDriverAction(job)).toBeNull();
+});
