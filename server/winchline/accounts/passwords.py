@@ -13,11 +13,11 @@ class PasswordHasher:
         self._context = CryptContext(schemes=["bcrypt_sha256"], bcrypt_sha256__rounds=rounds)
 
     async def hash_password(self, password: str) -> str:
-        return await run_in_threadpool(self._context.hash, password)
+        return str(await run_in_threadpool(self._context.hash, password))
 
     async def verify_password(self, password: str, password_hash: str | None) -> bool:
         """With no password_hash it takes equally long, so timing reveals no unknown email."""
-        return await run_in_threadpool(self._context.verify, password, password_hash)
+        return bool(await run_in_threadpool(self._context.verify, password, password_hash))
 
 
 async def get_password_hasher(request: Request) -> PasswordHasher:

@@ -4,13 +4,12 @@ import asyncio
 import logging
 from collections.abc import AsyncIterator, Callable, Coroutine
 from contextlib import asynccontextmanager
-from datetime import timedelta
 
 from celery import Celery
 from celery.schedules import crontab
 
 from winchline.background import mail_delivery, purges, unseen_assignments
-from winchline.background.scheduler import ReconnectingScheduler
+from winchline.background.broker import configure_broker
 from winchline.background.smtp import SmtpMailSender
 from winchline.core.clock import Clock, SystemClock
 from winchline.core.database import SessionFactory, create_database_engine, create_session_factory
@@ -18,6 +17,11 @@ from winchline.core.mail import MailSender
 from winchline.core.settings import Settings
 
 logger = logging.getLogger(__name__)
+
+MAIL_INTERVAL_SECONDS = 3
+UNSEEN_ASSIGNMENT_INTERVAL_SECONDS = 20
+ROW_PURGE_INTERVAL_SECONDS = 60
+MEDIA_PURGE_SCHEDULE_UTC = crontab(hour=9, minute=0)
 
 # Messages that piled up while no worker ran are discarded; the next one does the same work.
 TASK_EXPIRY_SECONDS = 600
@@ -34,7 +38,7 @@ async def _open_database(settings: Settings) -> AsyncIterator[SessionFactory]:
 
 
 def _add_periodic_task(
-    app: Celery, schedule: timedelta | crontab, work: Callable[[], Coroutine[None, None, None]]
+    app: Celery, schedule: float | crontab, work: Callable[[], Coroutine[None, None, None]]
 ) -> None:
     @app.task(name=work.__name__, shared=False)
     def run_work() -> None:
@@ -69,18 +73,11 @@ def create_celery_app(
         async with _open_database(settings) as session_factory, session_factory.begin() as session:
             await purges.purge_orphaned_media(session, settings.media_directory, now=get_now())
 
-    database_broker_url = f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}"
-    app = Celery("winchline", broker=settings.celery_broker_url or database_broker_url)
-    app.conf.update(
-        beat_scheduler=ReconnectingScheduler,
-        broker_connection_retry_on_startup=True,
-        broker_connection_max_retries=None,
-        task_ignore_result=True,
-        worker_cancel_long_running_tasks_on_connection_loss=True,
-        worker_concurrency=2,
-    )
-    _add_periodic_task(app, timedelta(seconds=3), send_due_mail)
-    _add_periodic_task(app, timedelta(seconds=20), enqueue_unseen_assignment_mail)
-    _add_periodic_task(app, timedelta(minutes=1), purge_expired_rows)
-    _add_periodic_task(app, crontab(hour=9, minute=0), purge_orphaned_media)
+    app = Celery("winchline")
+    configure_broker(app, settings)
+    app.conf.update(task_ignore_result=True, worker_concurrency=2)
+    _add_periodic_task(app, MAIL_INTERVAL_SECONDS, send_due_mail)
+    _add_periodic_task(app, UNSEEN_ASSIGNMENT_INTERVAL_SECONDS, enqueue_unseen_assignment_mail)
+    _add_periodic_task(app, ROW_PURGE_INTERVAL_SECONDS, purge_expired_rows)
+    _add_periodic_task(app, MEDIA_PURGE_SCHEDULE_UTC, purge_orphaned_media)
     return app
