@@ -30,15 +30,18 @@ const TITLE_QUESTION_IDS: Record<SafetyCategory, string> = {
   defect: 'defective_parts',
 };
 
-function listChoiceLabels(question: SafetyQuestion | undefined, choices: string[]): string[] {
-  return choices.flatMap((choice) => question?.options[choice] ?? []);
+function formatChoices(question: SafetyQuestion | undefined, choices: string[]): string {
+  return choices
+    .flatMap((choice) => question?.options[choice] ?? [])
+    .map((label, index) => (index === 0 ? label : label.toLowerCase()))
+    .join(', ');
 }
 
 export function formatAnswer(question: SafetyQuestion, answer: unknown, timeZone: string): string {
   switch (question.type) {
     case 'choice':
     case 'multiple_choice':
-      return listChoiceLabels(question, listChoices(answer)).join(', ');
+      return formatChoices(question, listChoices(answer));
     case 'boolean':
       return answer ? 'Yes' : 'No';
     case 'datetime':
@@ -48,18 +51,18 @@ export function formatAnswer(question: SafetyQuestion, answer: unknown, timeZone
   }
 }
 
-/** "Incident: Crash", "Near miss" or "T-410: Service brakes, Tires". */
+/** "Incident: Crash", "Near miss" or "T-410: Service brakes, tires". */
 export function formatReportTitle({ category, answers, unitNumber }: SafetyReportContent): string {
   const questionId = TITLE_QUESTION_IDS[category];
-  const labels = listChoiceLabels(
+  const subject = formatChoices(
     getSafetyQuestions(category).find(({ id }) => id === questionId),
     listChoices(answers[questionId]).filter((choice) => choice !== 'other'),
   );
   const categoryLabel = SAFETY_CATEGORY_APPEARANCES[category].label;
-  if (labels.length === 0) {
+  if (subject === '') {
     return unitNumber ? `${unitNumber}: Defect` : categoryLabel;
   }
-  return `${unitNumber ?? categoryLabel}: ${labels.join(', ')}`;
+  return `${unitNumber ?? categoryLabel}: ${subject}`;
 }
 
 export function getReportStatusAppearance(

@@ -1,21 +1,13 @@
-import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 
 import { SAFETY_CATEGORY_APPEARANCES } from '../../constants/safety';
 import { spacing } from '../../constants/theme';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useJobInProgress } from '../../hooks/useJobInProgress';
-import { useSafetyDraft } from '../../hooks/useSafetyDraft';
 import { useServices } from '../../hooks/useServices';
 import type { SafetyCategory } from '../../services/api/generated';
-import {
-  buildDefaultAnswers,
-  createAnswersSchema,
-  listShownQuestions,
-  type SafetyAnswers,
-} from '../../utils/safetyAnswers';
+import { listShownQuestions } from '../../utils/safetyAnswers';
 import { formatInvalidQuestions } from '../../utils/safetyLabels';
 import { joinDetails } from '../../utils/text';
 import { ActionButton } from '../ui/ActionButton';
@@ -23,56 +15,33 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { DetailHeader } from '../ui/DetailHeader';
 import { FormContainer } from '../ui/FormContainer';
 import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { ScreenContainer } from '../ui/ScreenContainer';
 import { showSuccessToast } from '../ui/toast';
 import { DraftPhotosSection } from './DraftPhotosSection';
 import { EmergencyNotice } from './EmergencyNotice';
 import { QuestionField } from './QuestionField';
-
-const STORAGE_FAILURE_MESSAGE =
-  'The report wasn’t saved. Free up storage on this phone and try again.';
+import { useSafetyReportForm } from './useSafetyReportForm';
 
 /** Every change is saved to the category's draft, so leaving the screen needs no confirmation. */
 export function SafetyReportForm({ category }: { category: SafetyCategory }): ReactElement {
   const { safetyDrafts } = useServices();
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const isOnline = useIsOnline();
-  const draft = useSafetyDraft(category);
-  const jobInProgress = useJobInProgress();
-  const currentJob = jobInProgress
-    ? { id: jobInProgress.id, ticketNumber: jobInProgress.ticketNumber }
-    : null;
-  const linkedJob = draft?.job === undefined ? currentJob : draft.job;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  const form = useForm<SafetyAnswers>({
-    resolver: yupResolver(createAnswersSchema(category)),
-    defaultValues: { ...buildDefaultAnswers(category, new Date()), ...draft?.answers },
-  });
-  const { errors, isSubmitted, isSubmitting, isSubmitSuccessful } = form.formState;
-  const answers = useWatch({ control: form.control });
-  const questions = listShownQuestions(category, answers);
-
-  function changeAnswer(questionId: string, answer: unknown): void {
-    form.setValue(questionId, answer, { shouldValidate: isSubmitted });
-    safetyDrafts.saveAnswers(category, form.getValues(), linkedJob);
-  }
-
-  const submitReport = form.handleSubmit(async (validAnswers) => {
-    try {
-      safetyDrafts.saveAnswers(category, validAnswers, linkedJob);
-      await safetyDrafts.submit(category);
-    } catch {
-      form.setError('root', { message: STORAGE_FAILURE_MESSAGE });
-      return;
-    }
+  function finishReport(): void {
     showSuccessToast(
       'Report saved',
       isOnline ? 'Sending it to the office.' : 'It sends when you have signal.',
     );
-    goBack();
-  });
+    // The driver may have left while the report waited for a photo's position.
+    if (navigation.isFocused()) {
+      goBack();
+    }
+  }
 
   function discardDraft(): void {
     setIsConfirmingDiscard(false);
@@ -80,17 +49,22 @@ export function SafetyReportForm({ category }: { category: SafetyCategory }): Re
     goBack();
   }
 
+  const { answers, errors, hasDraft, isBusy, linkedJob, changeAnswer, submit } =
+    useSafetyReportForm(category, finishReport);
+  const questions = listShownQuestions(category, answers);
+  const invalidQuestions = questions.filter(({ id }) => errors[id]);
+
   return (
     <ScreenContainer
       header={
         <DetailHeader
           title={SAFETY_CATEGORY_APPEARANCES[category].label}
           subtitle={joinDetails(
-            draft ? 'Draft saved' : 'New report',
+            hasDraft ? 'Draft saved' : 'New report',
             linkedJob && `#${linkedJob.ticketNumber}`,
           )}
           actions={
-            draft && (
+            hasDraft && (
               <IconButton
                 icon="trash-outline"
                 label="Discard draft"
@@ -102,16 +76,14 @@ export function SafetyReportForm({ category }: { category: SafetyCategory }): Re
       }
     >
       <FormContainer
-        error={
-          errors.root?.message ?? formatInvalidQuestions(questions.filter(({ id }) => errors[id]))
-        }
+        error={errors.root?.message ?? formatInvalidQuestions(invalidQuestions)}
         footer={
           <ActionButton
             shouldGrow
             variant="accent"
             label="Submit report"
-            isBusy={isSubmitting || isSubmitSuccessful}
-            onPress={() => void submitReport()}
+            isBusy={isBusy}
+            onPress={submit}
           />
         }
       >
@@ -127,6 +99,12 @@ export function SafetyReportForm({ category }: { category: SafetyCategory }): Re
             />
           ))}
         </Panel>
+        {answers.is_safe_to_operate === false && (
+          <Notice
+            tone="warning"
+            message="This report takes the unit out of service until the office records its repair."
+          />
+        )}
         <DraftPhotosSection category={category} />
       </FormContainer>
       <ConfirmSheet

@@ -137,14 +137,16 @@ export function createSafetyDrafts({
       await removePhotoFiles(device.files, photos);
     },
     async submit(category) {
+      // The answers are those that were validated, whatever is typed during the wait.
+      const validatedDraft = findDraft(category);
       await Promise.allSettled(pendingPhotoTasks);
       const draft = findDraft(category);
-      if (draft) {
+      if (draft && draft.clientId === validatedDraft?.clientId) {
         const payload = {
           category,
           catalogVersion: SAFETY_CATALOG_VERSION,
           submittedAt: new Date().toISOString(),
-          answers: pickShownAnswers(category, draft.answers),
+          answers: pickShownAnswers(category, validatedDraft.answers),
           jobId: draft.job?.id ?? null,
         };
         queue.enqueue({ kind: 'safety', clientId: draft.clientId, payload, photos: draft.photos });

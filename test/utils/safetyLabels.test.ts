@@ -7,7 +7,7 @@ test.each<[string, Partial<SafetyReportResponse>]>([
   ['Near miss', { answers: { near_miss_type: 'other' } }],
   ['Near miss', { answers: { near_miss_type: 'added_in_a_later_catalog' } }],
   [
-    'T-410: Horn, Tires',
+    'T-410: Horn, tires',
     { category: 'defect', unitNumber: 'T-410', answers: { defective_parts: ['horn', 'tires'] } },
   ],
 ])('a report is titled "%s"', (expectedTitle, overrides) => {

@@ -78,6 +78,22 @@ describe('the report form', () => {
     ]);
   });
 
+  test('can be submitted again after the storage was full', async () => {
+    jest.useFakeTimers();
+    const app = await createTestApp({ isOnline: false });
+    app.services.safetyDrafts.saveAnswers('near_miss', NEAR_MISS_ANSWERS, null);
+    await renderTestApp(app, NEAR_MISS_FORM_PATH);
+    jest.spyOn(app.services.queue, 'enqueue').mockImplementationOnce(() => {
+      throw new Error('Storage is full');
+    });
+
+    await pressButton('Submit report');
+    await screen.findByText(/The report wasn’t saved/);
+    await pressButton('Submit report');
+
+    expect(await screen.findByText('Report saved')).toBeOnTheScreen();
+  });
+
   test('discards the draft only after a confirmation', async () => {
     const { services } = await renderApp({ path: NEAR_MISS_FORM_PATH });
     await chooseAnswer('What kind of close call?', 'Backing');
