@@ -39,6 +39,7 @@ export function PermitActions({ permit }: { permit: PermitResponse }): ReactElem
   }
   const mainAction = getMainAction(permit);
   const hasMainAction = allowedActions.includes(mainAction);
+  const otherActions = allowedActions.filter((action) => action !== mainAction);
   const appearances: Record<WorkflowAction, Omit<SheetAction, 'onPress'>> = {
     advance: { label: `Mark ${permit.nextStatus}`, icon: 'checkmark' },
     unblock: { label: 'Unblock', icon: 'lock-open' },
@@ -63,13 +64,15 @@ export function PermitActions({ permit }: { permit: PermitResponse }): ReactElem
   return (
     <>
       <ActionBar error={advance.error ? getErrorMessage(advance.error) : undefined}>
-        <ActionButton
-          variant="outline"
-          label={hasMainAction ? 'More' : 'More actions'}
-          accessibilityLabel="More actions"
-          shouldGrow={!hasMainAction}
-          onPress={() => setOpenSheet('menu')}
-        />
+        {otherActions.length > 0 && (
+          <ActionButton
+            variant="outline"
+            label={hasMainAction ? 'More' : 'More actions'}
+            accessibilityLabel="More actions"
+            shouldGrow={!hasMainAction}
+            onPress={() => setOpenSheet('menu')}
+          />
+        )}
         {hasMainAction && (
           <ActionButton
             label={appearances[mainAction].label}
@@ -82,9 +85,10 @@ export function PermitActions({ permit }: { permit: PermitResponse }): ReactElem
       <ActionSheet
         isVisible={openSheet === 'menu'}
         title="Permit actions"
-        actions={allowedActions
-          .filter((action) => action !== mainAction)
-          .map((action) => ({ ...appearances[action], onPress: () => startAction(action) }))}
+        actions={otherActions.map((action) => ({
+          ...appearances[action],
+          onPress: () => startAction(action),
+        }))}
         onClose={() => setOpenSheet(null)}
       />
       <PermitActionSheets

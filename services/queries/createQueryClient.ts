@@ -1,6 +1,6 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { ApiError } from '../api/apiError';
+import { ApiError, isUnavailableError } from '../api/apiError';
 import type { DeviceServices } from '../device/deviceServices';
 
 // Live events invalidate what changes, so a screen that is reopened at once need not refetch.
@@ -16,8 +16,18 @@ export function createQueryClient({ appState, network }: DeviceServices): QueryC
     return failureCount === 0 && isTransient && network.isOnline();
   }
 
+  // A record that the server refuses is erased, or it would show again once the signal is gone.
+  const queryCache = new QueryCache({
+    onError(error, query) {
+      if (isUnavailableError(error)) {
+        query.setState({ data: undefined });
+      }
+    },
+  });
+
   // With networkMode `always`, a request made offline fails and says so instead of waiting.
   return new QueryClient({
+    queryCache,
     defaultOptions: {
       queries: {
         networkMode: 'always',

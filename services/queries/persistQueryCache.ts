@@ -2,7 +2,6 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 
-import { isUnavailableError } from '../api/apiError';
 import type { KeyValueStorage } from '../device/keyValueStorage';
 import type { Session, SessionState } from '../session/createSession';
 
@@ -19,9 +18,7 @@ function getCacheOwner({ user }: SessionState): string | null {
 
 // The library's default drops a query whose last refetch failed, which offline is all of them.
 function shouldDehydrateQuery({ meta, state }: Query): boolean {
-  return (
-    meta?.shouldPersist !== false && state.data !== undefined && !isUnavailableError(state.error)
-  );
+  return meta?.shouldPersist !== false && state.data !== undefined;
 }
 
 function serializeCache(client: PersistedClient): string {

@@ -21,11 +21,3 @@ export async function submitSignIn(
   await fillFields(page, { Email: email, Password: password });
   await pressButton(page, 'Sign in');
 }
-
-export async function uploadPdf(page: Page, content: Buffer): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^(Upload|Replace) PDF/);
-  await (
-    await fileChooser
-  ).setFiles({ name: 'permit.pdf', mimeType: 'application/pdf', buffer: content });
-}
