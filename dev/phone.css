@@ -24,29 +24,22 @@ body > div[style*='safe-area-inset-top'] {
   font-family: -apple-system, 'Segoe UI', Roboto, Arial, sans-serif;
 }
 
-.system-overlay::before,
-.system-overlay::after,
 .system-overlay > * {
   position: fixed;
   z-index: 10000;
 }
 
-/* The clock: the first copy inverts the screen under it, and the second turns the result gray. */
-.system-overlay::before,
-.system-overlay::after {
-  content: '9:41';
+.status-bar-clock {
   top: 0;
   left: 32px;
-  color: white;
   font-size: 15px;
   font-weight: 600;
   line-height: var(--inset-top);
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
-.system-overlay::after {
-  mix-blend-mode: saturation;
+.status-bar-clock::before {
+  content: '9:41';
 }
 
 .home-indicator {

@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import { useSyncExternalStore, type ReactElement } from 'react';
 
+import { StatusBarClock } from './StatusBarClock';
 import { visibleBanner } from './systemBanner';
 
 const ICON_URI = Asset.fromModule(require('../../assets/icon.png')).uri;
@@ -16,6 +17,7 @@ export function SystemOverlay(): ReactElement {
 
   return (
     <div className="system-overlay">
+      <StatusBarClock />
       <div className="home-indicator" />
       {banner !== null && (
         // The text is drawn by CSS, so that a test's search for the app's own text cannot match it.
