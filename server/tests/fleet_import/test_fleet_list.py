@@ -60,6 +60,7 @@ EQUIVALENT_FILES = {
     "title_and_empty_rows": make_csv([["Fleet list, 2027"], [], ROWS[0], [""] * 7, ROWS[1], []]),
     "spaces_after_commas": make_csv(ROWS, delimiter=", "),
     "reordered_and_extra_columns": make_csv([["GVWR", *ROWS[0][::-1]], ["80000", *ROWS[1][::-1]]]),
+    "total_row": make_csv([*ROWS, ["Total", "", "", "", "", "3", "19400"]]),
     "repeated_header": make_csv([*ROWS, FLEET_HEADER]),
     "other_headers": b"UNIT NUMBER,equipment_type,lengthFt,Width (in),HT.,# of Axles,Tare (lbs)\n"
     b"T-410,TRACTOR,24,102,13.5,3,19400",

@@ -59,6 +59,7 @@ def _build_columns(rows: list[list[object]], column_widths: list[float]) -> Tabl
         splitInRow=1,
         style=[
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
+            ("TOPPADDING", (0, 0), (-1, -1), 1),
             ("LEFTPADDING", (0, 0), (-1, -1), 0),
             ("RIGHTPADDING", (0, 0), (-1, -1), 0),
         ],

@@ -1,5 +1,6 @@
 """Finds the fleet list in a file: on each sheet, the rows below a header row."""
 
+import re
 from collections.abc import Iterable, Iterator
 from itertools import groupby
 
@@ -30,12 +31,17 @@ def _read_columns(header_row: SheetRow) -> dict[ColumnName, Column]:
     return columns
 
 
+def _is_total_row(row: SheetRow) -> bool:
+    first_text = next(cell for cell in row.cells if cell)
+    return re.fullmatch(r"(grand |sub)?totals?:?", first_text.lower()) is not None
+
+
 def _parse_sheet(rows: Iterable[SheetRow]) -> Iterator[ParsedRow]:
     columns = None
     for row in rows:
         if is_header_row(row.cells):
             columns = _read_columns(row)
-        elif columns is not None:
+        elif columns is not None and not _is_total_row(row):
             yield parse_row(row, columns)
 
 
