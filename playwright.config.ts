@@ -30,6 +30,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   workers: process.env.CI ? 2 : 1,
   reporter: 'list',
+  globalSetup: './test/e2e/support/buildBundle.ts',
   use: {
     baseURL: APP_URL,
     viewport: { width: 390, height: 844 },
@@ -44,6 +45,7 @@ export default defineConfig({
     // These move the server's clock, which would expire the tokens of tests running beside them.
     { name: 'clock', testDir: 'test/e2e', testMatch: '*.clock.spec.ts', workers: 1 },
     { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'benchmarks', testDir: 'test/benchmarks', workers: 1 },
   ],
   webServer: [
     {
@@ -53,7 +55,7 @@ export default defineConfig({
     },
     {
       name: 'api',
-      command: `${PYTHON} -m dev.serve --reset`,
+      command: `${PYTHON} -m dev.serve --reset 2> .cache/e2e-api.log`,
       env: serverEnvironment,
       url: `${API_URL}/health`,
       timeout: 240_000,

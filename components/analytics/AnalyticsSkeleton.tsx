@@ -9,16 +9,13 @@ import { SkeletonBlock } from '../ui/SkeletonBlock';
 const BAR_HEIGHTS = [84, 60, 72, 104, 40];
 
 export function AnalyticsSkeleton(): ReactElement {
-  const tileRow = (
-    <ColumnRow>
-      <SkeletonBlock height={70} radius={radii.card} />
-      <SkeletonBlock height={70} radius={radii.card} />
-    </ColumnRow>
-  );
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.container}>
-      {tileRow}
-      {tileRow}
+      <SkeletonBlock height={112} radius={radii.card} />
+      <ColumnRow>
+        <SkeletonBlock height={70} radius={radii.card} />
+        <SkeletonBlock height={70} radius={radii.card} />
+      </ColumnRow>
       <Panel>
         <SkeletonBlock width="40%" height={18} />
         <View style={styles.bars}>

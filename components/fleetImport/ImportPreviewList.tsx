@@ -52,7 +52,9 @@ export function ImportPreviewList({ rows }: { rows: ImportRow[] }): ReactElement
       ListHeaderComponent={
         <View style={styles.item}>
           <ImportSummary rows={rows} />
-          <FilterChips options={options} value={selectedStatus} onChange={setSelectedStatus} />
+          {options.length > 1 && (
+            <FilterChips options={options} value={selectedStatus} onChange={setSelectedStatus} />
+          )}
         </View>
       }
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,12 +1,28 @@
+import type { DateRange } from '../../utils/dateRanges';
 import { exportTickets, getTicketPdf, type JobSummary } from '../api/generated';
 import type { RequestOptions } from '../api/sendRequest';
 import type { DeviceServices } from '../device/deviceServices';
 import { downloadFile } from '../device/downloadFile';
-import type { DateRange } from '../../utils/dateRanges';
+import type { FileStorage } from '../device/fileStorage';
+import type { Session } from '../session/createSession';
 
 const EXPORT_NAME_PATTERN = /^Tickets?-.*\.(pdf|csv)$/;
 
 export type TicketReference = Pick<JobSummary, 'id' | 'ticketNumber'>;
+
+async function removeExports(files: FileStorage): Promise<void> {
+  const names = files.listNames().filter((name) => EXPORT_NAME_PATTERN.test(name));
+  await Promise.allSettled(names.map((name) => files.remove(name)));
+}
+
+/** Exports hold rates, which the phone's next user may not be allowed to see. */
+export function removeExportsOnSignOut(files: FileStorage, session: Session): void {
+  session.subscribe(({ status }) => {
+    if (status === 'signedOut') {
+      void removeExports(files);
+    }
+  });
+}
 
 async function shareExport(
   { files, sharing }: DeviceServices,
@@ -14,9 +30,7 @@ async function shareExport(
   requestFile: (options: RequestOptions) => Promise<unknown>,
 ): Promise<void> {
   // The receiving app may read a file after the share sheet closes, so it stays until the next export.
-  const earlierNames = files.listNames().filter((fileName) => EXPORT_NAME_PATTERN.test(fileName));
-  await Promise.all(earlierNames.map((earlierName) => files.remove(earlierName)));
-
+  await removeExports(files);
   await downloadFile(files, name, requestFile);
   await sharing.shareFile(name);
 }

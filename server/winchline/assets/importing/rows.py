@@ -88,7 +88,7 @@ def _format_validation_advice(error: ErrorDetails) -> str:
         case "greater_than" | "greater_than_equal":
             return "Must be more than 0"
         case "less_than_equal" if str(error["loc"][0]).endswith("Ft"):
-            return f'Must be {error["ctx"]["le"]:g} ft or less. For inches, add " or in'
+            return f"Must be {error['ctx']['le']:g} ft or less. Write inches like 102 in"
         case "less_than_equal":
             return f"Must be {error['ctx']['le']:,} or less"
         case _:
