@@ -1,4 +1,4 @@
-import type { Dispatch, ReactElement, SetStateAction } from 'react';
+import { useRef, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
@@ -20,26 +20,32 @@ interface SignaturePadProps {
   onResize: (size: PadSize) => void;
 }
 
-function getPoint({ nativeEvent }: GestureResponderEvent): SignaturePoint {
-  return {
-    x: Math.round(nativeEvent.locationX * 10) / 10,
-    y: Math.round(nativeEvent.locationY * 10) / 10,
-  };
+function roundPoint(x: number, y: number): SignaturePoint {
+  return { x: Math.round(x * 10) / 10, y: Math.round(y * 10) / 10 };
 }
 
 /** Keep it out of scroll views, which take over vertical strokes. */
 export function SignaturePad({ strokes, onChange, onResize }: SignaturePadProps): ReactElement {
   const { colors } = useAppTheme();
+  // On Android a touch's location is relative to whichever view is under it now, so a stroke that
+  // leaves the pad is measured in page coordinates from where the pad was when the stroke began.
+  const strokeStart = useRef({ identifier: '', padLeft: 0, padTop: 0 });
 
-  function handleTouchStart(event: GestureResponderEvent): void {
-    const point = getPoint(event);
+  function handleTouchStart({ nativeEvent }: GestureResponderEvent): void {
+    const { identifier, locationX, locationY, pageX, pageY } = nativeEvent;
+    strokeStart.current = { identifier, padLeft: pageX - locationX, padTop: pageY - locationY };
     Keyboard.dismiss();
-    onChange((current) => startStroke(current, point));
+    onChange((current) => startStroke(current, roundPoint(locationX, locationY)));
   }
 
-  function handleTouchMove(event: GestureResponderEvent): void {
-    const point = getPoint(event);
-    onChange((current) => extendStroke(current, point));
+  function handleTouchMove({ nativeEvent }: GestureResponderEvent): void {
+    const { identifier, padLeft, padTop } = strokeStart.current;
+    // Any other touch is a resting palm or a second finger.
+    const touch = nativeEvent.touches.find((candidate) => candidate.identifier === identifier);
+    if (touch) {
+      const point = roundPoint(touch.pageX - padLeft, touch.pageY - padTop);
+      onChange((current) => extendStroke(current, point));
+    }
   }
 
   return (

@@ -58,6 +58,8 @@ export interface Queue {
   flush(): Promise<void>;
   /** For launch and reconnect: ends every backoff and gives each failed item one more attempt. */
   resume(): Promise<void>;
+  /** For sign-out, which erases the saved data that sent items are laid over. */
+  removeSentItems(): void;
   dispose(): void;
 }
 
@@ -188,6 +190,10 @@ export function createQueue(dependencies: QueueDependencies): Queue {
         store.update(item.clientId, { state: 'queued' });
       }
       return sendWithoutBackoff(getItems());
+    },
+    removeSentItems() {
+      const sentItems = store.getAll().filter(({ state }) => state === 'sent');
+      store.remove(sentItems.map(({ clientId }) => clientId));
     },
     dispose() {
       isDisposed = true;

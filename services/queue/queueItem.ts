@@ -144,7 +144,11 @@ export function isWaitingForNetwork({ lastError }: QueueItem): boolean {
 
 /** True when data fetched at `dataUpdatedAtMs` cannot contain the effect of `item`. */
 export function isNewerThanData(item: QueueItem, dataUpdatedAtMs: number): boolean {
-  return item.sentAtMs === null || item.sentAtMs > dataUpdatedAtMs;
+  if (item.sentAtMs === null) {
+    return true;
+  }
+  // After the clock is set back, a time in the future would hide every later decision of the office.
+  return item.sentAtMs > dataUpdatedAtMs && item.sentAtMs <= Date.now();
 }
 
 export function filterItemsByKind<Kind extends QueueItemKind>(

@@ -121,6 +121,7 @@ export function createSync({
       (field) => user?.[field] !== previousUser?.[field],
     );
     if (previousUser !== null && previousUser.id !== user?.id) {
+      queue.removeSentItems();
       device.push.dismissAll().catch(() => undefined);
     }
     previousUser = user;

@@ -105,10 +105,11 @@ describe('the signature', () => {
     await renderTestApp(app, '/jobs/job-1/signature');
     const pad = await screen.findByLabelText('Signature pad');
     await fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 320, height: 200 } } });
-    for (const locationY of [40, 80]) {
-      await fireEvent(pad, 'responderGrant', { nativeEvent: { locationX: 0, locationY } });
-      for (let locationX = 10; locationX < 150; locationX += 10) {
-        await fireEvent(pad, 'responderMove', { nativeEvent: { locationX, locationY } });
+    for (const pageY of [40, 80]) {
+      const touch = { identifier: 0, pageX: 0, pageY, locationX: 0, locationY: pageY };
+      await fireEvent(pad, 'responderGrant', { nativeEvent: touch });
+      for (let pageX = 10; pageX < 150; pageX += 10) {
+        await fireEvent(pad, 'responderMove', { nativeEvent: { touches: [{ ...touch, pageX }] } });
       }
     }
     return { app, waybill };

@@ -1,7 +1,11 @@
 import type { AssetResponse } from '../../../services/api/generated';
 import { applyQueuedItems } from '../../../services/queue/applyQueuedItems';
 import { applyQueuedItemsToAsset } from '../../../services/queue/applyQueuedItemsToAsset';
-import { createQueueItem, type QueueItem } from '../../../services/queue/queueItem';
+import {
+  createQueueItem,
+  isNewerThanData,
+  type QueueItem,
+} from '../../../services/queue/queueItem';
 import { buildJobSummary } from '../../support/jobs';
 import {
   buildAcceptContent,
@@ -67,6 +71,18 @@ describe('applyQueuedItems', () => {
     const items: QueueItem[] = [ACCEPT, { ...WAYBILL, state: 'rejected', lastError }, SIGNATURE];
 
     expect(applyQueuedItems(ASSIGNED_JOB, items).allowedActions).toEqual([]);
+  });
+});
+
+describe('isNewerThanData', () => {
+  it('is false for a send time in the future, which a clock that was set back leaves', () => {
+    const sentItem: QueueItem = {
+      ...SIGNATURE,
+      state: 'sent',
+      sentAtMs: Date.now() + 3 * 3_600_000,
+    };
+
+    expect(isNewerThanData(sentItem, Date.now())).toBe(false);
   });
 });
 

@@ -176,6 +176,15 @@ describe('ownership', () => {
     expect(getStoredRoutes(app)).toEqual(['POST /safety-reports']);
   });
 
+  it('erases sent items at sign-out', async () => {
+    const app = await createQueueTestApp();
+    await enqueueSignedWaybill(app);
+
+    await app.services.session.signOut();
+
+    expect(app.device.storage.getString('queue.items')).toBe('[]');
+  });
+
   it('pauses while the driver is deactivated and sends after reactivation', async () => {
     const app = await createQueueTestApp({
       handlers: { 'GET /me': buildUser({ status: 'inactive' }) },
