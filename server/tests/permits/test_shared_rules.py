@@ -1,44 +1,43 @@
 """The boundary cases that the app's copies of these rules also run."""
 
 from dataclasses import asdict
-from datetime import date
+
+from pydantic.alias_generators import to_snake
+from sqlalchemy import update
 
 from tests.support.fixtures import parametrize_shared_cases
+from tests.support.permits import create_permit, get_permit
+from winchline.jobs.models import Job
 from winchline.jobs.oversize import LEGAL_LIMITS, Dimensions, find_exceeded_limits, is_oversize
-from winchline.jobs.rules import PermitStatus
-from winchline.permits.coverage import (
-    BlanketTerms,
-    PermitTerms,
-    Trip,
-    compute_coverage,
-    get_new_permit_terms,
-)
-
-VALUE_KEYS = ("lengthFt", "widthFt", "heightFt", "weightLb")
-LIMIT_KEYS = ("maxLengthFt", "maxWidthFt", "maxHeightFt", "maxWeightLb")
+from winchline.permits.models import Permit
 
 
-def read_dimensions(values, keys=VALUE_KEYS):
-    return Dimensions(*(values[key] for key in keys)) if values else Dimensions()
+def convert_keys(values, prefix=""):
+    return {prefix + to_snake(key): value for key, value in (values or {}).items()}
 
 
-def read_blanket(blanket):
-    if blanket is None:
-        return None
-    expires_on = blanket["expiresOn"] and date.fromisoformat(blanket["expiresOn"])
-    return BlanketTerms(blanket["isEnabled"], read_dimensions(blanket, LIMIT_KEYS), expires_on)
-
-
-def read_permit(permit, blanket):
-    if permit is None:
-        return get_new_permit_terms(is_blanket_enabled=blanket is not None and blanket.is_enabled)
-    status = PermitStatus(permit["status"])
-    return PermitTerms(status, permit["blanket"], read_dimensions(permit, LIMIT_KEYS))
+async def create_case_permit(company, case):
+    """A case with no blanket is in another state, which has none."""
+    if blanket := case["blanket"]:
+        body = {"blanketTX": blanket["isEnabled"], "blanketTXLimits": blanket}
+        (await company.admin.patch("/company", json=body)).raise_for_status()
+    permit = await create_permit(
+        company,
+        routeStates=["TX" if blanket else "other"],
+        scheduledAt=f"{case['scheduledDate']}T18:00:00Z",
+        **{f"load{key[0].upper()}{key[1:]}": value for key, value in case["load"].items()},
+    )
+    async with company.app.state.session_factory.begin() as session:
+        if case["measured"]:
+            await session.execute(update(Job).values(convert_keys(case["measured"], "measured_")))
+        if case["permit"]:
+            await session.execute(update(Permit).values(convert_keys(case["permit"])))
+    return await get_permit(company.office, permit)
 
 
 @parametrize_shared_cases("oversize.json")
 def test_oversize(case):
-    values = {name: read_dimensions(case[name]) for name in ("load", "measured")}
+    values = {name: Dimensions(**convert_keys(case[name])) for name in ("load", "measured")}
 
     exceeded_limits = find_exceeded_limits(**values, limits=LEGAL_LIMITS)
 
@@ -49,14 +48,7 @@ def test_oversize(case):
 
 
 @parametrize_shared_cases("permitCoverage.json")
-def test_permit_coverage(case):
-    scheduled_date = date.fromisoformat(case["scheduledDate"])
-    trip = Trip(read_dimensions(case["load"]), read_dimensions(case["measured"]), scheduled_date)
-    blanket = read_blanket(case["blanket"])
+async def test_permit_coverage(company, case):
+    permit = await create_case_permit(company, case)
 
-    result = compute_coverage(trip, read_permit(case["permit"], blanket), blanket)
-
-    assert case["expected"] == {
-        "coverage": result.coverage,
-        "exceededLimits": [asdict(limit) for limit in result.exceeded_limits],
-    }
+    assert {key: permit[key] for key in ("coverage", "exceededLimits")} == case["expected"]

@@ -2,7 +2,7 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from functools import cached_property
 from typing import Annotated, Any, Generic, TypeVar
@@ -11,7 +11,7 @@ from uuid import UUID
 from fastapi import Depends, Query
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, bindparam, tuple_
+from sqlalchemy import ColumnElement, Select, asc, bindparam, desc, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -78,31 +78,35 @@ def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> tuple[obje
         ) from error
 
 
+@dataclass(frozen=True)
 class PagedQuery:
     """A column select that is read one page at a time, as dicts.
 
     `sort_columns` must be selected by `statement`, be non-null and end with a unique column.
     """
 
-    def __init__(
-        self,
-        statement: Select[*tuple[Any, ...]],
-        sort_columns: Sequence[SortColumn],
-        *,
-        descending: bool,
-    ) -> None:
-        self._sort_columns = sort_columns
-        self._descending = descending
-        self._cursor_names = [f"page_cursor_{column.key}" for column in sort_columns]
-        ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-        self._first_page = statement.order_by(*ordering).limit(bindparam("page_row_count"))
+    statement: Select[*tuple[Any, ...]]
+    sort_columns: Sequence[SortColumn]
+    descending: bool
+
+    @property
+    def _cursor_names(self) -> list[str]:
+        return [f"page_cursor_{column.key}" for column in self.sort_columns]
+
+    @cached_property
+    def _first_page(self) -> Select[*tuple[Any, ...]]:
+        ordering = map(desc if self.descending else asc, self.sort_columns)
+        return self.statement.order_by(*ordering).limit(bindparam("page_row_count"))
 
     @cached_property
     def _later_page(self) -> Select[*tuple[Any, ...]]:
-        sort_key = tuple_(*self._sort_columns)
+        sort_key = tuple_(*self.sort_columns)
         last_key = tuple_(*map(bindparam, self._cursor_names))
-        is_past_cursor = sort_key < last_key if self._descending else sort_key > last_key
+        is_past_cursor = sort_key < last_key if self.descending else sort_key > last_key
         return self._first_page.where(is_past_cursor)
+
+    def add_conditions(self, conditions: Sequence[ColumnElement[bool]]) -> "PagedQuery":
+        return replace(self, statement=self.statement.where(*conditions))
 
     async def fetch_page(
         self, session: AsyncSession, page: PageParams, **parameters: object
@@ -110,7 +114,7 @@ class PagedQuery:
         parameters["page_row_count"] = page.limit + 1
         statement = self._first_page
         if page.cursor:
-            cursor_values = decode_cursor(page.cursor, self._sort_columns)
+            cursor_values = decode_cursor(page.cursor, self.sort_columns)
             parameters.update(zip(self._cursor_names, cursor_values, strict=True))
             statement = self._later_page
         result = await session.execute(statement, parameters)
@@ -120,7 +124,7 @@ class PagedQuery:
         items = rows[: page.limit]
         if len(rows) <= page.limit:
             return RowPage(items=items, next_cursor=None)
-        last_values = [items[-1][str(column.key)] for column in self._sort_columns]
+        last_values = [items[-1][str(column.key)] for column in self.sort_columns]
         return RowPage(items=items, next_cursor=encode_cursor(last_values))
 
 

@@ -10,7 +10,6 @@ from winchline.assets.models import Asset
 from winchline.assets.rules import AssetType
 from winchline.assets.service import lock_truck_and_trailer, publish_asset_events
 from winchline.core.errors import ConflictError
-from winchline.dispatch.attention import AttentionReason, find_permit_problems
 from winchline.jobs.announcements import notify_office, publish_new_version
 from winchline.jobs.asset_assignments import (
     OpenAssignment,
@@ -24,7 +23,8 @@ from winchline.jobs.rules import JobStatus, TimelineAction
 from winchline.jobs.schemas import JobAcceptRequest
 from winchline.jobs.timeline import add_timeline_entry
 from winchline.jobs.transitions import SIGNED_STATUSES, JobAction, check_job_action
-from winchline.permits.queries import load_permit_summaries
+from winchline.permits.coverage import Coverage
+from winchline.permits.queries import list_job_permits
 from winchline.permits.rules import describe_state
 from winchline.permits.service import create_required_permits
 
@@ -97,9 +97,11 @@ async def _report_asset_conflict(
 async def _check_permit_coverage(
     session: AsyncSession, driver: Member, job: Job, request: JobAcceptRequest, now: datetime
 ) -> None:
-    permits = await load_permit_summaries(session, driver, [job.id])
-    problems = find_permit_problems(permits[job.id])
-    uncovered_states = problems.get(AttentionReason.OVERSIZE_WITHOUT_PERMIT)
+    uncovered_states = [
+        permit.state
+        for permit in await list_job_permits(session, driver, job.id)
+        if permit.is_required and permit.coverage is not Coverage.COVERED
+    ]
     if not uncovered_states:
         return
     if request.oversize_acknowledged:
@@ -152,5 +154,6 @@ async def accept_job(
         if not is_queued:
             raise AssetUnavailableError(asset, problem)
         await _report_asset_conflict(session, driver, job, asset, problem, now)
-    await create_required_permits(session, driver, [job], now)
-    await _check_permit_coverage(session, driver, job, request, now)
+    if job.oversize:
+        await create_required_permits(session, driver, [job], now)
+        await _check_permit_coverage(session, driver, job, request, now)

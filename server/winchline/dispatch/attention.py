@@ -1,18 +1,17 @@
 """Why a job needs the office's attention. A finished job never does."""
 
-from collections.abc import Iterable
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import and_, bindparam, or_
+from sqlalchemy import and_, bindparam, exists, or_, select
 
-from winchline.accounts.models import UserStatus
+from winchline.accounts.models import User, UserStatus
 from winchline.core.roles import UserRole
 from winchline.jobs.models import Job
-from winchline.jobs.queries import Driver
-from winchline.jobs.rules import JobStatus, PermitStatus, RouteState
+from winchline.jobs.rules import JobStatus, PermitStatus
+from winchline.jobs.viewers import UnboundMember
 from winchline.permits.coverage import Coverage
-from winchline.permits.schemas import PermitSummary
+from winchline.permits.queries import JOB_PERMITS
 
 DUE_SOON_INTERVAL = timedelta(hours=24)
 
@@ -27,39 +26,45 @@ class AttentionReason(StrEnum):
     ASSET_CONFLICT = "asset_conflict"
 
 
-# The reasons that follow from an unfinished job's row, joined with Driver.
-ATTENTION_CONDITIONS = {
+_IDS_OF_USERS_WHO_CANNOT_DRIVE = select(User.id).where(
+    User.company_id == UnboundMember.company_id,
+    or_(User.status != UserStatus.ACTIVE, User.role != UserRole.DRIVER),
+)
+
+# The reasons that follow from an unfinished job's own row.
+JOB_CONDITIONS = {
     AttentionReason.UNASSIGNED_DUE_SOON: and_(
         Job.status == JobStatus.OPEN, Job.scheduled_at <= bindparam("due_soon_until")
     ),
     AttentionReason.WAYBILL_REJECTED: Job.status == JobStatus.REJECTED,
     AttentionReason.DRIVER_INACTIVE: and_(
         Job.status != JobStatus.AWAITING_APPROVAL,
-        or_(Driver.status != UserStatus.ACTIVE, Driver.role != UserRole.DRIVER),
+        Job.driver_id.in_(_IDS_OF_USERS_WHO_CANNOT_DRIVE),
     ),
     AttentionReason.ASSET_CONFLICT: and_(
         Job.status == JobStatus.IN_PROGRESS, Job.has_asset_conflict
     ),
 }
 
+_IS_BLOCKED = JOB_PERMITS.c.status == PermitStatus.BLOCKED
+_IS_UNCOVERED = and_(JOB_PERMITS.c.is_required, JOB_PERMITS.c.coverage != Coverage.COVERED.value)
+
+# The reasons that follow from one of its permits.
+PERMIT_CONDITIONS = {
+    AttentionReason.PERMIT_BLOCKED: _IS_BLOCKED,
+    AttentionReason.OVERSIZE_WITHOUT_PERMIT: and_(
+        Job.status == JobStatus.IN_PROGRESS, _IS_UNCOVERED
+    ),
+    AttentionReason.BLANKET_LIMIT_EXCEEDED: and_(
+        JOB_PERMITS.c.blanket, ~_IS_BLOCKED, _IS_UNCOVERED
+    ),
+}
+
+NEEDS_ATTENTION = or_(
+    *JOB_CONDITIONS.values(), exists().where(or_(*PERMIT_CONDITIONS.values())).correlate(Job)
+)
+
 
 def bind_attention_time(now: datetime) -> dict[str, object]:
-    """Return the parameters of a statement that uses ATTENTION_CONDITIONS."""
+    """Return the parameters of a statement that uses JOB_CONDITIONS."""
     return {"due_soon_until": now + DUE_SOON_INTERVAL}
-
-
-def find_permit_problems(
-    permits: Iterable[PermitSummary],
-) -> dict[AttentionReason, list[RouteState]]:
-    """Return the reasons that follow from an unfinished job's permits, with their states."""
-    problems: dict[AttentionReason, list[RouteState]] = {}
-    for permit in permits:
-        is_blocked = permit.status is PermitStatus.BLOCKED
-        is_uncovered = permit.is_required and permit.coverage is not Coverage.COVERED
-        if is_blocked:
-            problems.setdefault(AttentionReason.PERMIT_BLOCKED, []).append(permit.state)
-        if is_uncovered and permit.job_status is JobStatus.IN_PROGRESS:
-            problems.setdefault(AttentionReason.OVERSIZE_WITHOUT_PERMIT, []).append(permit.state)
-        if is_uncovered and permit.blanket and not is_blocked:
-            problems.setdefault(AttentionReason.BLANKET_LIMIT_EXCEEDED, []).append(permit.state)
-    return problems

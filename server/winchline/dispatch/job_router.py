@@ -11,6 +11,7 @@ from winchline.core.paging import PageQuery
 from winchline.core.rules import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from winchline.core.search import SearchWords
 from winchline.dispatch import acceptance, driver_assignment, job_editing, job_lists, review
+from winchline.dispatch.board import load_board
 from winchline.dispatch.job_detail import load_job_detail
 from winchline.dispatch.schemas import Board, DeclinedJob, JobDetail, JobGroup, JobPage
 from winchline.jobs.queries import lock_job, lock_job_ever_assigned
@@ -35,7 +36,7 @@ async def get_board(
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> Board:
     """Return each group's first page, soonest first. Its nextCursor continues in GET /jobs."""
-    return await job_lists.load_board(session, user, limit=limit, now=now)
+    return await load_board(session, user, limit=limit, now=now)
 
 
 @router.get("/jobs")
@@ -50,8 +51,8 @@ async def list_jobs(
     is_finished: Annotated[bool | None, Query(alias="isFinished")] = None,
 ) -> JobPage:
     """List jobs latest first, or soonest first with a group or with isFinished=false."""
-    filters = job_lists.JobFilters(frozenset(status or ()), group, is_finished, tuple(search_words))
-    return await job_lists.list_jobs(session, user, filters, page=page, now=now)
+    filters = job_lists.JobFilters(frozenset(status or ()), group, is_finished)
+    return await job_lists.list_jobs(session, user, filters, search_words, page=page, now=now)
 
 
 @router.post("/jobs", status_code=HTTPStatus.CREATED)

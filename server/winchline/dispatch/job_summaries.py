@@ -1,24 +1,27 @@
 """The query and computed fields that job lists, the Board and Job detail share."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Select, and_, null, select
+from sqlalchemy import Select, and_, func, null, select
 
 from winchline.accounts.dependencies import Member
-from winchline.assets.service import Trailer, Truck
+from winchline.accounts.models import User
+from winchline.assets.models import Asset
 from winchline.dispatch.attention import (
-    ATTENTION_CONDITIONS,
+    JOB_CONDITIONS,
+    PERMIT_CONDITIONS,
+    AttentionReason,
     bind_attention_time,
-    find_permit_problems,
 )
 from winchline.jobs.models import Job
-from winchline.jobs.queries import Driver, select_visible_jobs
+from winchline.jobs.queries import select_visible_jobs
 from winchline.jobs.transitions import get_allowed_actions
 from winchline.jobs.viewers import UnboundMember, bind_member
-from winchline.permits.schemas import PermitSummary
+from winchline.permits.queries import JOB_PERMITS
 from winchline.waybills.models import Waybill
+
+SORT_COLUMNS = (Job.scheduled_at, Job.ticket_number)
 
 _IS_NEWEST_WAYBILL_UNSIGNED = (
     select(Waybill.signed_at.is_(None))
@@ -27,6 +30,16 @@ _IS_NEWEST_WAYBILL_UNSIGNED = (
     .limit(1)
     .scalar_subquery()
 )
+_FLAGGED_PERMITS = (
+    select(
+        JOB_PERMITS,
+        *(condition.label(reason.value) for reason, condition in PERMIT_CONDITIONS.items()),
+    )
+    .order_by(JOB_PERMITS.c.state_index)
+    .correlate(Job)
+    .subquery("flagged")
+)
+# Subqueries run only for the rows of the page, whereas a join can hash every user or asset.
 _CARD_COLUMNS = (
     Job.id,
     Job.ticket_number,
@@ -39,45 +52,46 @@ _CARD_COLUMNS = (
     Job.load_weight_lb,
     Job.oversize,
     Job.driver_id,
-    Driver.name.label("driver_name"),
-    Driver.phone.label("driver_phone"),
+    select(User.name).where(User.id == Job.driver_id).label("driver_name"),
+    select(User.phone).where(User.id == Job.driver_id).label("driver_phone"),
     Job.truck_id,
-    Truck.unit_number.label("truck_unit_number"),
+    select(Asset.unit_number).where(Asset.id == Job.truck_id).label("truck_unit_number"),
     Job.trailer_id,
-    Trailer.unit_number.label("trailer_unit_number"),
+    select(Asset.unit_number).where(Asset.id == Job.trailer_id).label("trailer_unit_number"),
     Job.first_viewed_at,
     Job.closed_at,
     Job.reject_reason,
     and_(Job.closed_at.is_(None), _IS_NEWEST_WAYBILL_UNSIGNED.is_(True)).label(
         "has_unsigned_waybill"
     ),
-    *(condition.label(reason.value) for reason, condition in ATTENTION_CONDITIONS.items()),
+    select(func.json_agg(_FLAGGED_PERMITS.table_valued())).label("permits"),
+    *(condition.label(reason.value) for reason, condition in JOB_CONDITIONS.items()),
 )
 
 
 def select_job_cards(user: UnboundMember) -> Select[*tuple[Any, ...]]:
     rate = null().label("rate") if user.is_driver else Job.rate
-    return (
-        select_visible_jobs(user)
-        .with_only_columns(*_CARD_COLUMNS, rate)
-        .outerjoin(Driver, Driver.id == Job.driver_id)
-        .outerjoin(Truck, Truck.id == Job.truck_id)
-        .outerjoin(Trailer, Trailer.id == Job.trailer_id)
-    )
+    return select_visible_jobs(user).with_only_columns(*_CARD_COLUMNS, rate)
 
 
 def bind_card_parameters(user: Member, now: datetime) -> dict[str, object]:
     return bind_member(user) | bind_attention_time(now)
 
 
-def add_computed_fields(
-    row: dict[str, Any], user: Member, permits: Sequence[PermitSummary]
-) -> None:
+def _group_states_by_reason(permits: list[dict[str, Any]]) -> dict[AttentionReason, list[str]]:
+    states_by_reason: dict[AttentionReason, list[str]] = {}
+    for permit in permits:
+        for reason in PERMIT_CONDITIONS:
+            if permit[reason]:
+                states_by_reason.setdefault(reason, []).append(permit["state"])
+    return states_by_reason
+
+
+def add_computed_fields(row: dict[str, Any], user: Member) -> None:
     """Complete a row of select_job_cards with the fields that the database does not hold."""
     is_closed = row["closed_at"] is not None
-    row_reasons = [] if is_closed else [reason for reason in ATTENTION_CONDITIONS if row[reason]]
-    permit_problems = {} if is_closed else find_permit_problems(permits)
-    row["permits"] = permits
+    row["permits"] = row["permits"] or []
     row["allowed_actions"] = get_allowed_actions(row["status"], user.role, is_closed=is_closed)
-    row["attention_states"] = permit_problems
-    row["attention_reasons"] = [*row_reasons, *permit_problems]
+    row["attention_states"] = {} if is_closed else _group_states_by_reason(row["permits"])
+    job_reasons = [] if is_closed else [reason for reason in JOB_CONDITIONS if row[reason]]
+    row["attention_reasons"] = [*job_reasons, *row["attention_states"]]

@@ -23,7 +23,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from winchline.assets.models import build_company_foreign_key
 from winchline.core.database import Base, UuidPrimaryKey
-from winchline.jobs.oversize import Dimensions, is_oversize
+from winchline.jobs.oversize import get_dimensions, is_oversize
 from winchline.jobs.rules import JobStatus, PermitStatus, RouteState, TimelineAction
 
 _IS_UNFINISHED = column("closed_at").is_(None)
@@ -142,15 +142,8 @@ class Job(AcceptanceColumns, Base):
     def recompute_oversize(self) -> None:
         self.oversize = is_oversize(
             is_flagged=self.is_flagged_oversize,
-            load=Dimensions(
-                self.load_length_ft, self.load_width_ft, self.load_height_ft, self.load_weight_lb
-            ),
-            measured=Dimensions(
-                self.measured_length_ft,
-                self.measured_width_ft,
-                self.measured_height_ft,
-                self.measured_weight_lb,
-            ),
+            load=get_dimensions(self, "load"),
+            measured=get_dimensions(self, "measured"),
         )
 
     def set_acceptance(self, acceptance: AcceptanceColumns | None) -> None:

@@ -37,6 +37,11 @@ class ExceededLimit:
 LEGAL_LIMITS = Dimensions(length_ft=65, width_ft=8.5, height_ft=14, weight_lb=80_000)
 
 
+def get_dimensions(source: object, prefix: str) -> Dimensions:
+    """Gather the four attributes from `<prefix>_length_ft` to `<prefix>_weight_lb`."""
+    return Dimensions(*(getattr(source, f"{prefix}_{name}") for name in Dimensions._fields))
+
+
 def find_exceeded_limits(
     *, load: Dimensions, measured: Dimensions, limits: Dimensions
 ) -> list[ExceededLimit]:

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, any_, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -40,16 +40,20 @@ def select_visible_jobs(user: Viewer) -> Select[Job]:
     return select(Job).where(is_job_visible(user))
 
 
-def build_job_search_conditions(user: Viewer, words: Iterable[str]) -> list[ColumnElement[bool]]:
+async def build_job_search_conditions(
+    session: AsyncSession, user: Member, words: Iterable[str]
+) -> list[ColumnElement[bool]]:
     """Match each word in the job's text or in its driver's name."""
     conditions = []
     for word in words:
-        driver_ids = select(User.id).where(
-            User.company_id == user.company_id, User.name.icontains(word, autoescape=True)
+        # With a subquery, PostgreSQL could not tell a rare word from a common one.
+        driver_ids = await session.scalars(
+            select(User.id).where(
+                User.company_id == user.company_id, User.name.icontains(word, autoescape=True)
+            )
         )
-        # Unlike IN, an array lets PostgreSQL combine the trigram and driver indexes.
-        is_driver_match = Job.driver_id == any_(func.array(driver_ids.scalar_subquery()))
-        conditions.append(or_(Job.search_text.icontains(word, autoescape=True), is_driver_match))
+        is_text_match = Job.search_text.icontains(word, autoescape=True)
+        conditions.append(or_(is_text_match, Job.driver_id.in_(driver_ids.all())))
     return conditions
 
 

@@ -25,7 +25,7 @@ def _normalize_route_states(states: list[RouteState]) -> list[RouteState]:
 
 
 RouteStates = Annotated[
-    list[RouteState], Field(min_length=1), AfterValidator(_normalize_route_states)
+    list[RouteState], Field(min_length=1, fail_fast=True), AfterValidator(_normalize_route_states)
 ]
 TicketNumber = Annotated[str, Field(coerce_numbers_to_str=True)]
 

@@ -1,11 +1,17 @@
-"""The coverage rule. The app has the same rule, and both run test/fixtures/permitCoverage.json."""
+"""The coverage rule, as SQL, so that the Board can group jobs by it without loading them.
 
-from datetime import date
+The app has the same rule, and both run test/fixtures/permitCoverage.json.
+"""
+
 from enum import StrEnum
-from typing import NamedTuple
 
-from winchline.jobs.oversize import Dimensions, ExceededLimit, find_exceeded_limits
+from sqlalchemy import ColumnElement, Date, and_, any_, case, cast, func, or_, select
+
+from winchline.accounts.models import BlanketPermit, Company
+from winchline.jobs.models import Job
+from winchline.jobs.oversize import DIMENSION_TOLERANCE, get_dimensions
 from winchline.jobs.rules import PermitStatus
+from winchline.permits.models import Permit
 
 
 class Coverage(StrEnum):
@@ -16,56 +22,46 @@ class Coverage(StrEnum):
     LIMIT_EXCEEDED = "limit_exceeded"
 
 
-class CoverageResult(NamedTuple):
-    coverage: Coverage
-    exceeded_limits: tuple[ExceededLimit, ...] = ()
+def _exceeds_limits(model: type[Permit | BlanketPermit]) -> ColumnElement[bool]:
+    # GREATEST skips NULL, which is an unknown value or no limit.
+    excesses = [
+        func.greatest(load, measured) - limit
+        for load, measured, limit in zip(
+            get_dimensions(Job, "load"),
+            get_dimensions(Job, "measured"),
+            get_dimensions(model, "max"),
+            strict=True,
+        )
+    ]
+    return func.greatest(*excesses) > DIMENSION_TOLERANCE
 
 
-class Trip(NamedTuple):
-    """What a permit has to cover. scheduled_date is in the company's time zone."""
+_IS_ISSUED = or_(Permit.status == PermitStatus.ISSUED, Permit.status == PermitStatus.DELIVERED)
 
-    load: Dimensions
-    measured: Dimensions
-    scheduled_date: date
+SCHEDULED_DATE = cast(func.timezone(Company.time_zone, Job.scheduled_at), Date)
+IS_REQUIRED = and_(Job.oversize, Permit.state == any_(Job.route_states))
+IS_BLANKET_OF_STATE = and_(
+    BlanketPermit.company_id == Permit.company_id, BlanketPermit.state == Permit.state
+)
+_ENABLED_BLANKET_COVERAGE = (
+    select(
+        case(
+            (BlanketPermit.expires_on < SCHEDULED_DATE, Coverage.EXPIRED.value),
+            (_exceeds_limits(BlanketPermit), Coverage.LIMIT_EXCEEDED.value),
+            else_=Coverage.COVERED.value,
+        )
+    )
+    .join_from(BlanketPermit, Company)
+    .where(IS_BLANKET_OF_STATE, BlanketPermit.is_enabled)
+    .correlate(Permit, Job)
+    .scalar_subquery()
+)
 
-
-class BlanketTerms(NamedTuple):
-    is_enabled: bool
-    limits: Dimensions
-    expires_on: date | None
-
-
-class PermitTerms(NamedTuple):
-    status: PermitStatus
-    is_blanket: bool
-    printed_limits: Dimensions = Dimensions()
-
-
-def get_new_permit_terms(*, is_blanket_enabled: bool) -> PermitTerms:
-    status = PermitStatus.ISSUED if is_blanket_enabled else PermitStatus.PENDING
-    return PermitTerms(status, is_blanket=is_blanket_enabled)
-
-
-def _compare_with_limits(trip: Trip, limits: Dimensions) -> CoverageResult:
-    exceeded_limits = find_exceeded_limits(load=trip.load, measured=trip.measured, limits=limits)
-    coverage = Coverage.LIMIT_EXCEEDED if exceeded_limits else Coverage.COVERED
-    return CoverageResult(coverage, tuple(exceeded_limits))
-
-
-def compute_blanket_coverage(trip: Trip, blanket: BlanketTerms | None) -> CoverageResult:
-    if blanket is None or not blanket.is_enabled:
-        return CoverageResult(Coverage.BLANKET_DISABLED)
-    if blanket.expires_on is not None and trip.scheduled_date > blanket.expires_on:
-        return CoverageResult(Coverage.EXPIRED)
-    return _compare_with_limits(trip, blanket.limits)
-
-
-def compute_coverage(
-    trip: Trip, permit: PermitTerms, blanket: BlanketTerms | None
-) -> CoverageResult:
-    """`blanket` is the company's blanket permit for the permit's state, if that state has one."""
-    if permit.status not in (PermitStatus.ISSUED, PermitStatus.DELIVERED):
-        return CoverageResult(Coverage.NOT_ISSUED)
-    if permit.is_blanket:
-        return compute_blanket_coverage(trip, blanket)
-    return _compare_with_limits(trip, permit.printed_limits)
+# Both need Permit and its Job in the enclosing statement.
+BLANKET_COVERAGE = func.coalesce(_ENABLED_BLANKET_COVERAGE, Coverage.BLANKET_DISABLED.value)
+COVERAGE = case(
+    (~_IS_ISSUED, Coverage.NOT_ISSUED.value),
+    (Permit.blanket, BLANKET_COVERAGE),
+    (_exceeds_limits(Permit), Coverage.LIMIT_EXCEEDED.value),
+    else_=Coverage.COVERED.value,
+)

@@ -35,6 +35,10 @@ class PermitAction(StrEnum):
     DELETE = "delete"
 
 
+def get_initial_status(*, is_blanket: bool) -> PermitStatus:
+    return PermitStatus.ISSUED if is_blanket else PermitStatus.PENDING
+
+
 def get_next_status(status: PermitStatus) -> PermitStatus | None:
     return _NEXT_STATUSES.get(status)
 

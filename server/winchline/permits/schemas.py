@@ -50,7 +50,6 @@ class PermitSummary(Schema):
     state: RouteState
     status: PermitStatus
     blanket: bool
-    job_status: JobStatus
     coverage: Coverage
     is_required: bool = Field(description="The job is oversize and its route includes the state")
 
@@ -68,6 +67,7 @@ class PermitJob(JobMeasurements):
 
 class PermitResponse(PermitSummary, PrintedDimensions):
     job_id: UUID
+    job_status: JobStatus
     job: PermitJob
     blocked_reason: str | None
     pdf_key: str | None = Field(description="The permit's own PDF, or else that of its blanket")

@@ -25,10 +25,9 @@ from winchline.jobs.queries import lock_job
 from winchline.jobs.rules import RouteState, TimelineAction
 from winchline.jobs.timeline import add_timeline_entry
 from winchline.jobs.transitions import JobAction, check_job_action
-from winchline.permits.coverage import get_new_permit_terms
 from winchline.permits.models import Permit
 from winchline.permits.queries import PermitNotFoundError, load_permit, select_visible_permits
-from winchline.permits.rules import PermitAction, describe_state
+from winchline.permits.rules import PermitAction, describe_state, get_initial_status
 
 
 class PermitRequiredError(ConflictError):
@@ -88,16 +87,15 @@ async def _insert_missing_permits(
     blankets = await load_blanket_permits(session, user.company_id)
     rows = []
     for state in states:
-        is_blanket_enabled = state in blankets and blankets[state].is_enabled
-        terms = get_new_permit_terms(is_blanket_enabled=is_blanket_enabled)
+        is_blanket = state in blankets and blankets[state].is_enabled
         rows += [
             {
                 "id": uuid4(),
                 "company_id": job.company_id,
                 "job_id": job.id,
                 "state": state,
-                "status": terms.status,
-                "blanket": terms.is_blanket,
+                "status": get_initial_status(is_blanket=is_blanket),
+                "blanket": is_blanket,
                 "updated_at": now,
             }
             for job in jobs

@@ -13,10 +13,15 @@ from winchline.jobs.rules import PermitStatus, TimelineAction
 from winchline.jobs.transitions import JobAction, check_job_action
 from winchline.notifications.models import NotificationType
 from winchline.notifications.service import create_notifications
-from winchline.permits.coverage import Coverage, get_new_permit_terms
+from winchline.permits.coverage import Coverage
 from winchline.permits.models import Permit
 from winchline.permits.queries import load_permit
-from winchline.permits.rules import PermitAction, describe_state, get_next_status
+from winchline.permits.rules import (
+    PermitAction,
+    describe_state,
+    get_initial_status,
+    get_next_status,
+)
 from winchline.permits.schemas import PermitResponse, PermitUpdate, PrintedDimensions
 from winchline.permits.service import lock_permit, record_permit_change
 
@@ -31,7 +36,7 @@ class BlanketUnavailableError(ConflictError):
 
 def _reset_permit(permit: Permit, *, is_blanket: bool) -> None:
     """Start over as the other kind of permit, without the paperwork of the previous kind."""
-    permit.status = get_new_permit_terms(is_blanket_enabled=is_blanket).status
+    permit.status = get_initial_status(is_blanket=is_blanket)
     permit.blanket = is_blanket
     permit.blocked_reason = None
     permit.pdf_key = None
