@@ -114,7 +114,7 @@ export function LowboyShape({ length, axleCount, colors }: TrailerShapeProps): R
   return (
     <G>
       <Path
-        d={`M4 45H24l11 23H${wellEndX}l9-15H${length - 4}`}
+        d={`M4 45H${length * 0.2}l11 23H${wellEndX}l9-15H${length - 4}`}
         fill="none"
         stroke={colors.body}
         strokeWidth={8}

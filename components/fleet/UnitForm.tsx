@@ -54,6 +54,13 @@ export function UnitForm({ title, defaultValues, saveAsset }: UnitFormProps): Re
   return (
     <SubmitFormScreen form={form} header={<DetailHeader title={title} />} submitLabel="Save unit">
       <Panel>
+        <FormTextField
+          control={control}
+          name="unitNumber"
+          label="Unit number"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
         <ChoiceChips
           label="Type"
           options={TYPE_OPTIONS}
@@ -61,13 +68,6 @@ export function UnitForm({ title, defaultValues, saveAsset }: UnitFormProps): Re
           onToggle={typeField.onChange}
           error={typeState.error?.message}
           isSingleChoice
-        />
-        <FormTextField
-          control={control}
-          name="unitNumber"
-          label="Unit number"
-          autoCapitalize="characters"
-          autoCorrect={false}
         />
       </Panel>
       <SectionHeading title="Size and weight" />

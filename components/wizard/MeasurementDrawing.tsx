@@ -31,7 +31,7 @@ const LENGTH_LINE_Y = 99;
 const LAYOUTS = {
   truck: { offsetX: 60, length: 178, loadX: 92, loadWidth: 84, loadBottomY: DECK_Y + 7 },
   float: { offsetX: 0, length: RIG_LENGTH, loadX: 130, loadWidth: 152, loadBottomY: DECK_Y - 2 },
-  trailer: { offsetX: 0, length: RIG_LENGTH, loadX: 130, loadWidth: 106, loadBottomY: DECK_Y + 13 },
+  trailer: { offsetX: 0, length: RIG_LENGTH, loadX: 149, loadWidth: 90, loadBottomY: DECK_Y + 13 },
 };
 
 interface MeasurementDrawingProps {

@@ -13,13 +13,16 @@ interface PresetChoicesProps {
 }
 
 export function PresetChoices({ presets, units, onApply }: PresetChoicesProps): ReactElement {
+  const choices = presets
+    .map((preset) => ({ preset, ...getPresetAvailability(preset, units) }))
+    .sort((first, second) => Number(second.isSelectable) - Number(first.isSelectable));
   return (
     <>
       <SectionHeading title="Your presets" isFirst />
-      {presets.map((preset) => (
+      {choices.map(({ preset, ...availability }) => (
         <UnitChoiceCard
           key={preset.id}
-          {...getPresetAvailability(preset, units)}
+          {...availability}
           icon="bookmark"
           title={preset.name}
           subtitle={formatJobUnits(preset)}

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAssetPage, buildAssignment, buildFloat, buildTruck } from '../../support/assets';
 import { buildErrorResponse, buildPage, type FakeHandler } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenActions';
 
 const UPDATE_ROUTE = 'PATCH /assets/truck-1';
 
@@ -42,7 +43,7 @@ it('sends only the fields that an edit changed', async () => {
   const { api } = await renderFleet('/units/truck-1/edit', { [UPDATE_ROUTE]: buildTruck() });
 
   await fireEvent.changeText(await screen.findByLabelText('Empty weight'), '20,100');
-  await fireEvent.press(screen.getByRole('button', { name: 'Save unit' }));
+  await pressButton('Save unit');
 
   await waitFor(() => expect(api.getRequests(UPDATE_ROUTE)).toHaveLength(1));
   expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ emptyWeightLb: 20_100 });
@@ -54,7 +55,7 @@ it('keeps a unit number that is taken, with the reason beside it', async () => {
   });
 
   await fireEvent.changeText(await screen.findByLabelText('Unit number'), 'T-417');
-  await fireEvent.press(screen.getByRole('button', { name: 'Save unit' }));
+  await pressButton('Save unit');
 
   expect(await screen.findByText(/Another unit has this number/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Unit number')).toHaveDisplayValue('T-417');
@@ -74,10 +75,10 @@ it('records the repair of a unit that is out of service', async () => {
     'GET /assets/truck-1': buildTruck({ isOutOfService: true }),
     'POST /assets/truck-1/repair': buildTruck(),
   });
-  await fireEvent.press(await screen.findByRole('button', { name: 'Record repair' }));
+  await pressButton('Record repair');
   api.handlers['GET /assets/truck-1'] = buildTruck();
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Put back in service' }));
+  await pressButton('Put back in service');
 
   expect(await screen.findByText('Available')).toBeOnTheScreen();
   expect(api.getRequests('POST /assets/truck-1/repair')).toHaveLength(1);

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAssetPage, buildPreset, buildTruck } from '../../support/assets';
 import { buildPage, NO_CONTENT } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenActions';
 
 it('saves a preset with a truck and no trailer', async () => {
   const { api } = await renderApp({
@@ -11,9 +12,9 @@ it('saves a preset with a truck and no trailer', async () => {
   });
 
   await fireEvent.changeText(await screen.findByLabelText('Preset name'), ' Hot shot ');
-  await fireEvent.press(screen.getByRole('button', { name: /^Truck/ }));
+  await pressButton(/^Truck/);
   await fireEvent.press(await screen.findByRole('radio', { name: /T-410/ }));
-  await fireEvent.press(await screen.findByRole('button', { name: 'Save preset' }));
+  await pressButton('Save preset');
 
   await waitFor(() => expect(api.getRequests('POST /presets')).toHaveLength(1));
   expect(api.getRequests('POST /presets')[0]?.body).toMatchObject({
@@ -31,10 +32,10 @@ it('deletes a preset after a confirmation', async () => {
       'DELETE /presets/preset-1': NO_CONTENT,
     },
   });
-  await fireEvent.press(await screen.findByRole('button', { name: 'Delete Rig move' }));
+  await pressButton('Delete Rig move');
   api.handlers['GET /presets'] = buildPage([]);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Delete preset' }));
+  await pressButton('Delete preset');
 
   expect(await screen.findByText('No presets yet')).toBeOnTheScreen();
   expect(api.getRequests('DELETE /presets/preset-1')).toHaveLength(1);

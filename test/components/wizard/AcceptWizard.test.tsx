@@ -5,6 +5,7 @@ import { buildAssetPage, buildFloat, buildPreset, buildTruck } from '../../suppo
 import { buildErrorResponse, buildPage, type FakeHandler } from '../../support/fakeApi';
 import { buildJobDetail } from '../../support/jobs';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenActions';
 
 const ACCEPT_ROUTE = 'POST /jobs/job-1/accept';
 const job = buildJobDetail({
@@ -13,7 +14,7 @@ const job = buildJobDetail({
   firstViewedAt: '2027-01-04T15:00:00Z',
 });
 
-async function press(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
+async function pressChoice(role: 'radio' | 'checkbox', name: string | RegExp) {
   await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -29,16 +30,16 @@ async function openWizard(handlers: Record<string, FakeHandler> = {}) {
       ...handlers,
     },
   });
-  await press('button', 'Accept job');
+  await pressButton('Accept job');
   return app;
 }
 
 async function openMeasurements(handlers?: Record<string, FakeHandler>) {
   const app = await openWizard(handlers);
-  await press('radio', /T-410/);
-  await press('button', 'Continue');
-  await press('radio', /F-22/);
-  await press('button', 'Continue');
+  await pressChoice('radio', /T-410/);
+  await pressButton('Continue');
+  await pressChoice('radio', /F-22/);
+  await pressButton('Continue');
   return app;
 }
 
@@ -46,8 +47,8 @@ it('sends the estimate with the driver’s correction', async () => {
   const { api } = await openMeasurements();
 
   await fireEvent.changeText(screen.getByLabelText('Height'), '13’9”');
-  await press('button', 'Continue');
-  await press('button', 'Confirm and go');
+  await pressButton('Continue');
+  await pressButton('Confirm and go');
 
   await waitFor(() => expect(api.getRequests(ACCEPT_ROUTE)).toHaveLength(1));
   expect(api.getRequests(ACCEPT_ROUTE)[0]?.body).toEqual({
@@ -66,7 +67,7 @@ it('sends the estimate with the driver’s correction', async () => {
 it('applies a preset’s trailer in the next step', async () => {
   await openWizard({ 'GET /presets': buildPage([buildPreset()]) });
 
-  await press('button', /Rig move/);
+  await pressButton(/Rig move/);
 
   expect(await screen.findByRole('radio', { name: /F-22/ })).toBeChecked();
 });
@@ -83,9 +84,9 @@ it('estimates again for another rig and keeps only the corrected value', async (
   await openMeasurements();
   await fireEvent.changeText(screen.getByLabelText('Width'), '8-2');
 
-  await press('button', 'Back');
-  await press('radio', /No trailer/);
-  await press('button', 'Continue');
+  await pressButton('Back');
+  await pressChoice('radio', /No trailer/);
+  await pressButton('Continue');
 
   expect(screen.getByLabelText('Width')).toHaveDisplayValue('8-2');
   expect(screen.getByLabelText('Length')).toHaveDisplayValue('30′ 0″');
@@ -95,7 +96,7 @@ it('stays on the measurements until the oversize warning is acknowledged', async
   await openMeasurements();
   await fireEvent.changeText(screen.getByLabelText('Width'), '10');
 
-  await press('button', 'Continue');
+  await pressButton('Continue');
 
   expect(await screen.findByText(/check its box to go on/)).toBeOnTheScreen();
   expect(screen.getByText('Verify measurements')).toBeOnTheScreen();
@@ -104,7 +105,7 @@ it('stays on the measurements until the oversize warning is acknowledged', async
 it('asks again when the acknowledged measurement changes', async () => {
   await openMeasurements();
   await fireEvent.changeText(screen.getByLabelText('Width'), '10');
-  await press('checkbox', /I understand/);
+  await pressChoice('checkbox', /I understand/);
 
   await fireEvent.changeText(screen.getByLabelText('Width'), '14');
 
@@ -115,24 +116,24 @@ it('shows the warning when the server knows of an oversize flag that the phone d
   const { api } = await openMeasurements({
     [ACCEPT_ROUTE]: buildErrorResponse(409, 'oversize_not_acknowledged'),
   });
-  await press('button', 'Continue');
+  await pressButton('Continue');
   api.handlers['GET /jobs/job-1'] = { ...job, isFlaggedOversize: true };
 
-  await press('button', 'Confirm and go');
+  await pressButton('Confirm and go');
 
   expect(await screen.findByText('Oversize with no TX permit')).toBeOnTheScreen();
 });
 
 it('saves the rig as a preset named after its units', async () => {
   const { api } = await openMeasurements({ 'POST /presets': buildPreset() });
-  await press('button', 'Continue');
+  await pressButton('Continue');
 
   await fireEvent(
     await screen.findByRole('switch', { name: /Save as preset/ }),
     'valueChange',
     true,
   );
-  await press('button', 'Confirm and go');
+  await pressButton('Confirm and go');
 
   await waitFor(() => expect(api.getRequests('POST /presets')).toHaveLength(1));
   expect(api.getRequests('POST /presets')[0]?.body).toEqual({
