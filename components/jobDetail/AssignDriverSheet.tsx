@@ -2,12 +2,14 @@ import { useState, type ReactElement } from 'react';
 
 import { useJobMutation } from '../../hooks/useJobs';
 import { assignJob } from '../../services/api/generated';
-import { formatJobUnits } from '../../utils/jobLabels';
 import { useDriverOptions } from '../jobs/useDriverOptions';
 import { ActionButton } from '../ui/ActionButton';
 import { SelectSheet } from '../ui/SelectSheet';
 import { useSheetMutation } from '../ui/useSheetMutation';
 import type { JobSheetProps } from './jobSheetProps';
+
+const BREAKDOWN_MESSAGE =
+  'This load is rolling. Its units are released, and the driver you choose accepts it again.';
 
 export function AssignDriverSheet({ job, isVisible, onClose }: JobSheetProps): ReactElement {
   const [driverId, setDriverId] = useState<string | null>(null);
@@ -18,7 +20,6 @@ export function AssignDriverSheet({ job, isVisible, onClose }: JobSheetProps): R
     onClose,
   });
   const verb = job.driverId ? 'Reassign' : 'Assign';
-  const breakdownMessage = `This load is rolling. Reassigning it releases ${formatJobUnits(job)}, and the driver you choose accepts it again.`;
 
   return (
     <SelectSheet
@@ -26,7 +27,7 @@ export function AssignDriverSheet({ job, isVisible, onClose }: JobSheetProps): R
       {...driverOptions}
       isVisible={isVisible}
       title={`${verb} #${job.ticketNumber}`}
-      message={job.status === 'in_progress' ? breakdownMessage : undefined}
+      message={job.status === 'in_progress' ? BREAKDOWN_MESSAGE : undefined}
       value={driverId}
       onSelect={setDriverId}
       footer={

@@ -97,7 +97,7 @@ export function useOfficeActions(
     isAllowed('assign') && actions.assign,
     isAllowed('unassign') && actions.unassign,
     actions.duplicate,
-    job.status !== 'approved' && actions.share,
+    job.status !== 'approved' && !sharing.isPending && actions.share,
     isAllowed('cancel') && actions.cancel,
   ].filter((action) => action !== false);
 

@@ -41,7 +41,7 @@ export function JobForm({
         <FlagStrip
           tone="warning"
           icon="cloud-offline"
-          label="Saving needs a connection. What you type stays here."
+          label="Keep typing. Saving needs a connection."
         />
       )}
       <FormContainer

@@ -24,7 +24,9 @@ export function OversizeNotice({ trip, routeStates, permits }: OversizeNoticePro
     const result = computeCoverage(trip, permit, blanket);
     switch (result.coverage) {
       case 'covered':
-        return permit && !permit.blanket ? 'Covers this load.' : 'Your blanket covers it.';
+        return permit && !permit.blanket
+          ? 'Covers this load.'
+          : 'Blanket covers the load as entered.';
       case 'not_issued':
         return permit ? 'Not issued yet.' : 'Added when you save.';
       default:
@@ -37,6 +39,7 @@ export function OversizeNotice({ trip, routeStates, permits }: OversizeNoticePro
     ...routeStates.map(
       (state) => `${ROUTE_STATE_NAMES[state]} permit: ${describePermitOutcome(state)}`,
     ),
+    'The driver’s measurements with truck and trailer count too.',
   ];
   return <Notice tone="warning" title="Oversize load" message={lines.join('\n')} />;
 }

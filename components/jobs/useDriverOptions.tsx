@@ -10,7 +10,7 @@ interface DriverOptions {
   emptyMessage?: string;
 }
 
-/** The active drivers as choices, each with the load that they are hauling now. */
+/** The active drivers as choices, those with no load in progress first. */
 export function useDriverOptions(): DriverOptions {
   const { data: drivers, error } = useDrivers();
   if (!drivers) {
@@ -22,8 +22,9 @@ export function useDriverOptions(): DriverOptions {
   if (drivers.length === 0) {
     return { options: [], emptyMessage: 'No drivers yet. They join with your company code.' };
   }
+  const sortedDrivers = [...drivers.filter(({ job }) => !job), ...drivers.filter(({ job }) => job)];
   return {
-    options: drivers.map(({ id, name, job }) => ({
+    options: sortedDrivers.map(({ id, name, job }) => ({
       value: id,
       label: name,
       description: job ? joinDetails(`On #${job.ticketNumber}`, job.loadDesc) : 'Not on a load',

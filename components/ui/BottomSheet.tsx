@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -58,6 +58,17 @@ function SheetContent({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  // The keyboard shrinks the scroll view, which can leave the focused input outside it.
+  function scrollToFocusedInput(): void {
+    if (keyboardHeight > 0 && contentRef.current) {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
+        scrollRef.current?.scrollTo({ y: top - spacing.lg }),
+      );
+    }
+  }
 
   return (
     <Animated.View
@@ -80,12 +91,15 @@ function SheetContent({
         <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
       </View>
       <ScrollView
+        ref={scrollRef}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.section}
+        onLayout={scrollToFocusedInput}
       >
-        {message ? <AppText color="muted">{message}</AppText> : null}
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.section}>
+          {message ? <AppText color="muted">{message}</AppText> : null}
+          {children}
+        </View>
       </ScrollView>
       {error ? (
         <View style={styles.section}>

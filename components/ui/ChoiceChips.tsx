@@ -13,6 +13,8 @@ interface ChoiceChipsProps<Value> {
   onToggle: (value: Value) => void;
   /** Presents the chips as radio buttons instead of checkboxes. */
   isSingleChoice?: boolean;
+  /** Lays the chips out in two equal columns, with larger targets. */
+  isGrid?: boolean;
   error?: string;
 }
 
@@ -23,6 +25,7 @@ export function ChoiceChips<Value>({
   values,
   onToggle,
   isSingleChoice = false,
+  isGrid = false,
   error,
 }: ChoiceChipsProps<Value>): ReactElement {
   return (
@@ -35,6 +38,7 @@ export function ChoiceChips<Value>({
             role={isSingleChoice ? 'radio' : 'checkbox'}
             label={option.label}
             isSelected={values.includes(option.value)}
+            isGridCell={isGrid}
             onPress={() => onToggle(option.value)}
           />
         ))}

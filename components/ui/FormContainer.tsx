@@ -1,6 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
@@ -11,10 +15,16 @@ interface FormContainerProps {
   footer?: ReactNode;
   /** An error that belongs to no single field, shown above `footer`. */
   error?: string;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
-export function FormContainer({ footer, error, children }: FormContainerProps): ReactElement {
+export function FormContainer({
+  footer,
+  error,
+  scrollRef,
+  children,
+}: FormContainerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
@@ -22,6 +32,7 @@ export function FormContainer({ footer, error, children }: FormContainerProps): 
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + sizes.touchTarget}
         extraKeyboardSpace={-insets.bottom}
         contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -21,6 +21,8 @@ interface OptionChipProps {
   label: string;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  /** Fills one of two equal columns in a wrapping row. */
+  isGridCell?: boolean;
   onPress: () => void;
 }
 
@@ -28,6 +30,7 @@ export function OptionChip({
   label,
   role = 'button',
   isSelected,
+  isGridCell,
   onPress,
 }: OptionChipProps): ReactElement {
   const { colors } = useAppTheme();
@@ -40,15 +43,16 @@ export function OptionChip({
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, isGridCell && styles.gridTarget]}
     >
-      <View style={[styles.chip, surface]}>
+      <View style={[styles.chip, isGridCell && styles.gridChip, surface]}>
         {role === 'checkbox' && isSelected && (
           <AppIcon name="checkmark" size={16} color="onPrimary" />
         )}
         <AppText
           variant="secondaryStrong"
           color={isSelected ? 'onPrimary' : 'text'}
+          align="center"
           style={styles.label}
         >
           {label}
@@ -71,5 +75,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.input,
   },
+  gridTarget: { flexBasis: '45%', flexGrow: 1 },
+  gridChip: { flexGrow: 1, minHeight: sizes.touchTarget },
   label: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastData } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { floatingShadow, radii, sizes, spacing, type Tone } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
@@ -11,9 +11,12 @@ import { toastRequests } from './toast';
 
 const TOAST_DURATIONS_MS = { success: 2500, error: 5000 };
 
-function renderToast(tone: Tone, { text1, text2 }: ToastData): ReactElement | null {
+function renderToast(
+  tone: Tone,
+  { text1, text2, isVisible }: ToastConfigParams<unknown>,
+): ReactElement | null {
   return text1 ? (
-    <View style={styles.toast}>
+    <View aria-hidden={!isVisible} style={styles.toast}>
       <Notice tone={tone} title={text1} message={text2} />
     </View>
   ) : null;

@@ -51,7 +51,7 @@ test("another company's job is no longer available and returns no data", async (
 });
 
 test('duplicating a job creates a 30-load rig move in one step', async ({ company, openPhone }) => {
-  await createJob(company.office);
+  await createJob(company.office, { scheduledAt: '2099-01-12T13:00:00Z' });
   const phone = await openPhone(company.office);
   await pressButton(phone, /^#1001/);
   await chooseMenuAction(phone, 'Duplicate');

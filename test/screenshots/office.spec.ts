@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { pressButton } from '../e2e/support/actions';
-import { setAirplaneMode } from '../e2e/support/deviceControls';
+import { setAirplaneMode, signInAs } from '../e2e/support/deviceControls';
+import { API_URL } from '../e2e/support/environment';
 import { expect, test } from '../e2e/support/fixtures';
 import { captureLoadingAndError, captureScreen, captureVariants } from './support/capture';
 import { createLongNameCompany } from './support/longNames';
@@ -35,7 +36,16 @@ test('Board', async ({ openPhone }) => {
 });
 
 test('screens of a company with no jobs', async ({ company, openPhone }) => {
-  const page = await openPhone(company.admin);
+  const page = await openPhone();
+  // Sign-in opens the Board, whose response would otherwise be saved before the loading capture.
+  const boardUrlPattern = `${API_URL}/board*`;
+  await page.route(boardUrlPattern, (route) => route.abort());
+  await signInAs(page, company.admin);
+  await expect(page.getByText('No connection')).toBeVisible();
+  await captureLoadingAndError(page, 'office/board', { appPath: '/board', apiPath: '/board' });
+  await page.unroute(boardUrlPattern);
+
+  await page.reload();
   await expect(page.getByText('Next steps')).toBeVisible();
   await captureVariants(page, 'office/board-empty');
 
