@@ -51,6 +51,19 @@ async def test_own_truck_is_transferred_even_before_its_waybill_arrives(
     assert job["attentionReasons"] == []
 
 
+async def test_accepts_that_arrive_out_of_order_leave_the_truck_on_the_current_job(
+    company, assigned_job, truck
+):
+    current_job = await create_accepted_job(company, truck=truck)
+    await send_queued_accept(company, assigned_job, truck)
+    await submit_signed_waybill(company.driver, assigned_job["id"])
+
+    await post_job_action(company.office, assigned_job, "approve")
+
+    truck = await get_asset(company.office, truck)
+    assert truck["currentAssignment"]["jobId"] == current_job["id"]
+
+
 class TestTruckTakenByAnotherDriver:
     @pytest.fixture(autouse=True)
     async def other_job(self, company, assigned_job, truck, other_driver):

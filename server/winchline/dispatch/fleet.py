@@ -29,7 +29,11 @@ from winchline.dispatch.fleet_schemas import (
     AssetPage,
     AssetResponse,
 )
-from winchline.jobs.asset_assignments import end_assignment_early, load_open_assignments
+from winchline.jobs.asset_assignments import (
+    end_assignment_early,
+    load_open_assignments,
+    return_to_job_in_progress,
+)
 from winchline.jobs.models import AssetAssignment, Job
 from winchline.jobs.queries import Driver, is_job_visible
 from winchline.jobs.transitions import SIGNED_STATUSES
@@ -180,4 +184,5 @@ async def release_asset(session: AsyncSession, user: Member, asset: Asset, now: 
     if job.status not in SIGNED_STATUSES:
         raise AssetInUseError(f"asset_id={asset.id} is on job_id={job.id} with status={job.status}")
     await end_assignment_early(session, user, open_assignment, now)
+    await return_to_job_in_progress(session, open_assignment, now)
     await publish_asset_events(session, user.company_id, [asset.id])

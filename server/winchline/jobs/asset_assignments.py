@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from winchline.accounts.dependencies import Member
@@ -13,7 +13,7 @@ from winchline.assets.models import Asset
 from winchline.assets.service import lock_assets, publish_asset_events
 from winchline.jobs.announcements import publish_job_event
 from winchline.jobs.models import AssetAssignment, Job
-from winchline.jobs.rules import TimelineAction
+from winchline.jobs.rules import JobStatus, TimelineAction
 from winchline.jobs.timeline import add_timeline_entry
 
 
@@ -69,6 +69,24 @@ async def end_assignment_early(
     await publish_job_event(session, job)
 
 
+async def return_to_job_in_progress(
+    session: AsyncSession, ended: OpenAssignment, now: datetime
+) -> None:
+    """Keep a released asset in use if its driver is still hauling another job with it.
+
+    Queued accepts can arrive out of order, and the last to arrive takes the asset.
+    """
+    assignment, asset, released_job = ended
+    job = await session.scalar(
+        select(Job)
+        .filter_by(driver_id=assignment.driver_id, status=JobStatus.IN_PROGRESS, closed_at=None)
+        .where(Job.id != released_job.id, or_(Job.truck_id == asset.id, Job.trailer_id == asset.id))
+        .order_by(Job.accepted_at.desc())
+    )
+    if job is not None:
+        start_assignment(session, asset, job, now)
+
+
 async def release_job_assets(session: AsyncSession, user: Member, job: Job, now: datetime) -> None:
     """End the job's open assignments. An asset that has moved to another job stays on it."""
     assets = await lock_assets(session, user, [job.truck_id, job.trailer_id])
@@ -76,4 +94,5 @@ async def release_job_assets(session: AsyncSession, user: Member, job: Job, now:
     for open_assignment in open_assignments.values():
         if open_assignment.job is job:
             _end_assignment(open_assignment, now)
+            await return_to_job_in_progress(session, open_assignment, now)
     await publish_asset_events(session, job.company_id, assets)
