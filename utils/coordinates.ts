@@ -3,7 +3,7 @@ export interface Coordinates {
   lng: number;
 }
 
-/** A centre, and the degrees from edge to edge. */
+/** A center, and the degrees from edge to edge. */
 export interface MapRegion extends Coordinates {
   latSpan: number;
   lngSpan: number;

@@ -18,9 +18,9 @@ interface HazardButtonsProps {
 }
 
 export function HazardButtons({ pendingKind, onPress }: HazardButtonsProps): ReactElement {
-  const { tones } = useAppTheme();
+  const { colors, tones } = useAppTheme();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { borderColor: colors.border }]}>
       {Object.values(HazardKind).map((kind) => {
         const { label, icon, tone } = HAZARD_KINDS[kind];
         const { fill, border, text } = tones[tone];
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    borderTopWidth: 1,
   },
   button: {
     flex: 1,

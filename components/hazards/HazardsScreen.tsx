@@ -21,7 +21,7 @@ import { HazardDetailSheet } from './HazardDetailSheet';
 import { HazardMap } from './HazardMap';
 import { HazardReporter } from './HazardReporter';
 
-const NEARBY_DISTANCE_MILES = 30;
+const NEARBY_DISTANCE_MILES = 15;
 
 // A row, because the map and the buttons leave no room for an `EmptyView` on a small phone.
 const EMPTY_VIEW = (

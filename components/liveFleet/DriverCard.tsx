@@ -20,10 +20,7 @@ interface DriverCardProps {
 export function DriverCard({ driver, nowMs, onPress }: DriverCardProps): ReactElement {
   const { name, job } = driver;
   const details = job
-    ? [
-        joinDetails(`#${job.ticketNumber}`, job.loadDesc),
-        joinDetails(formatJobUnits(job), `To ${job.dropoff}`),
-      ]
+    ? [joinDetails(`#${job.ticketNumber}`, job.loadDesc), formatJobUnits(job)]
     : ['No job in progress'];
 
   return (
@@ -47,7 +44,7 @@ export function DriverCard({ driver, nowMs, onPress }: DriverCardProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

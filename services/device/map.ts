@@ -6,7 +6,7 @@ export interface MapMarker {
   id: string;
   position: Coordinates;
   accessibilityLabel: string;
-  /** Drawn centred on `position`. */
+  /** Drawn centered on `position`. */
   content: ReactElement;
   onPress?(): void;
 }

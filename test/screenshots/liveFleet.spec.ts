@@ -17,6 +17,8 @@ test('drivers and map', async ({ openPhone }) => {
   await phone.getByRole('tab', { name: 'Map' }).click();
   await expect(phone.getByLabel('Hazard on the map').first()).toBeVisible();
   await captureVariants(phone, 'live-fleet/map');
+  await phone.getByRole('radio', { name: 'T-410' }).click();
+  await captureScreen(phone, 'live-fleet/map-truck');
   await setAirplaneMode(phone, true);
   await captureScreen(phone, 'live-fleet/map-offline');
 });

@@ -21,7 +21,7 @@ test.each([
   expect(formatRelativePosition(ORIGIN, target)).toBe(expectedText);
 });
 
-test('a region is centred between its positions, with a margin', () => {
+test('a region is centered between its positions, with a margin', () => {
   expect(getEnclosingRegion([ORIGIN, { lat: 33, lng: -101 }])).toEqual({
     lat: 32.5,
     lng: -102,

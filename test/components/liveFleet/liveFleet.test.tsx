@@ -81,6 +81,14 @@ test('a marker leads to its job', async () => {
   expect(getPathname()).toBe('/jobs/job-1');
 });
 
+test('choosing an alert’s chip shows its card', async () => {
+  await renderSection('Map');
+
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Hazard' }));
+
+  expect(screen.getByText('Pipe in the right lane')).toBeOnTheScreen();
+});
+
 test('the map says when its alerts failed to load', async () => {
   await renderSection('Map', {
     handlers: { 'GET /hazards': buildErrorResponse(429, 'rate_limited') },
