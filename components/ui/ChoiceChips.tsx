@@ -34,7 +34,7 @@ export function ChoiceChips<Value>({
       <View style={styles.chips}>
         {options.map((option) => (
           <OptionChip
-            key={option.label}
+            key={String(option.value)}
             role={isSingleChoice ? 'radio' : 'checkbox'}
             label={option.label}
             isSelected={values.includes(option.value)}

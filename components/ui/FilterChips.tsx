@@ -18,7 +18,7 @@ export function FilterChips<Value>({
     <ChipScroller>
       {options.map((option) => (
         <OptionChip
-          key={option.label}
+          key={String(option.value)}
           role="radio"
           label={formatOptionLabel(option)}
           isSelected={option.value === value}

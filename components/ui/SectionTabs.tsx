@@ -21,7 +21,7 @@ export function SectionTabs<Value>({
         const isSelected = option.value === value;
         return (
           <PressableArea
-            key={option.label}
+            key={String(option.value)}
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}

@@ -4,6 +4,7 @@ import type { JobDetail } from '../../../services/api/generated';
 import { buildErrorResponse, buildPage, type FakeHandler } from '../../support/fakeApi';
 import { buildJobDetail } from '../../support/jobs';
 import { renderApp, type RenderedApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenActions';
 
 const driverFields = { driverId: 'user-1', driverName: 'Marco Vega' };
 const signedJob = buildJobDetail({
@@ -35,10 +36,6 @@ async function renderJob(
 async function refetchJob({ api, services }: RenderedApp, response: FakeHandler) {
   api.handlers['GET /jobs/job-1'] = response;
   await act(() => services.queryClient.invalidateQueries({ queryKey: ['jobs', 'detail'] }));
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('assigning sends the chosen driver', async () => {

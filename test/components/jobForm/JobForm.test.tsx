@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
 import type { TestAppOptions } from '../../support/createTestApp';
 import { buildErrorResponse, buildPage } from '../../support/fakeApi';
 import { buildBoard, buildJobDetail } from '../../support/jobs';
 import { renderApp } from '../../support/renderApp';
+import { fillFields, pressButton } from '../../support/screenActions';
 
 const DUPLICATE_PATH = '/jobs/new?duplicateOf=job-1';
 const EDIT_PATH = '/jobs/job-1/edit';
@@ -32,14 +33,6 @@ async function renderForm(path: string, { handlers, ...options }: TestAppOptions
   return app;
 }
 
-function enterText(label: string, text: string) {
-  return fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function renderFormAfterLostResponse() {
   const app = await renderForm(DUPLICATE_PATH, {
     handlers: { 'POST /jobs': () => Promise.reject(new Error('connection reset')) },
@@ -61,7 +54,7 @@ test('an incomplete form shows field errors and sends nothing', async () => {
 
 test('a recent customer fills the field', async () => {
   await renderForm('/jobs/new');
-  await enterText('Customer', 'llan');
+  await fillFields({ Customer: 'llan' });
 
   await pressButton('Llano Energy');
 
@@ -71,7 +64,7 @@ test('a recent customer fills the field', async () => {
 test('a width over the limit names the excess', async () => {
   await renderForm('/jobs/new');
 
-  await enterText('Width', '10');
+  await fillFields({ Width: '10' });
 
   expect(screen.getByText(/This load is 1′ 6″ over legal width/)).toBeOnTheScreen();
 });
@@ -79,7 +72,7 @@ test('a width over the limit names the excess', async () => {
 test('a width exactly at the limit is not oversize', async () => {
   await renderForm('/jobs/new');
 
-  await enterText('Width', '102"');
+  await fillFields({ Width: '102"' });
 
   expect(screen.queryByText('Oversize load')).toBeNull();
 });
@@ -106,7 +99,7 @@ test('denied location permission offers Settings', async () => {
 
 test('a save while offline fails and keeps what was typed', async () => {
   const { device } = await renderForm(DUPLICATE_PATH);
-  await enterText('Load description', 'Shaker tank');
+  await fillFields({ 'Load description': 'Shaker tank' });
   await act(() => device.network.setOnline(false));
 
   await pressButton('Create job');
@@ -138,7 +131,7 @@ test('a retry after a lost response repeats the request with its clientId', asyn
 
 test('a retry that returns the first attempt says that later changes were not saved', async () => {
   await renderFormAfterLostResponse();
-  await enterText('Rate', '3,000');
+  await fillFields({ Rate: '3,000' });
 
   await pressButton('Create job');
 
@@ -151,7 +144,7 @@ test('an edit sends only the changed fields with the version', async () => {
       'GET /jobs/job-1': buildJobDetail({ pickupLat: 31.781532, pickupLng: -103.346017 }),
     },
   });
-  await enterText('Rate', '$2,650');
+  await fillFields({ Rate: '$2,650' });
 
   await pressButton('Save changes');
 
@@ -164,7 +157,7 @@ test('a stale version merges the other change with what was typed', async () => 
   const { api } = await renderForm(EDIT_PATH, {
     handlers: { 'PATCH /jobs/job-1': buildErrorResponse(409, 'stale_version') },
   });
-  await enterText('Rate', '$2,650');
+  await fillFields({ Rate: '$2,650' });
   api.handlers['GET /jobs/job-1'] = buildJobDetail({ version: 2, dropoff: 'Odessa yard' });
 
   await pressButton('Save changes');
@@ -176,7 +169,7 @@ test('a stale version merges the other change with what was typed', async () => 
 
 test('leaving with unsaved changes asks first', async () => {
   await renderForm('/jobs/new');
-  await enterText('Customer', 'Llano Energy');
+  await fillFields({ Customer: 'Llano Energy' });
 
   await pressButton('Go back');
 
@@ -185,7 +178,7 @@ test('leaving with unsaved changes asks first', async () => {
 
 test('Discard closes the form', async () => {
   const { getPathname } = await renderForm('/jobs/new');
-  await enterText('Customer', 'Llano Energy');
+  await fillFields({ Customer: 'Llano Energy' });
   await pressButton('Go back');
 
   await pressButton('Discard');
