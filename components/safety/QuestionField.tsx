@@ -30,6 +30,7 @@ export function QuestionField(props: QuestionFieldProps): ReactElement {
     case 'boolean':
       return (
         <ChoiceChips<unknown>
+          isGrid
           isSingleChoice
           label={label}
           options={type === 'boolean' ? BOOLEAN_OPTIONS : options}
@@ -41,6 +42,7 @@ export function QuestionField(props: QuestionFieldProps): ReactElement {
     case 'multiple_choice':
       return (
         <ChoiceChips
+          isGrid
           label={label}
           options={options}
           values={listChoices(answer)}

@@ -34,6 +34,9 @@ HISTORY_DAYS = range(-91, -2)
 RANDOM_SEED = 214
 SHIFT_HOURS = (6, 8, 10, 13)
 REVIEW_DELAY = timedelta(hours=1, minutes=25)
+CORRECTION_DURATION = timedelta(minutes=50)
+RETURN_PROBABILITY = 1 / 12
+RETURN_REASON = "Please send the customer's copy as well."
 REJECT_REASON = "The customer was billed for this load on another ticket."
 
 LOADS = (
@@ -67,6 +70,7 @@ def _build_job(
         company_id=context.company.id,
         ticket_number=ticket_number,
         status=status,
+        return_count=int(status is JobStatus.APPROVED and random.random() < RETURN_PROBABILITY),
         created_at=created_at,
         assigned_at=created_at,
         first_viewed_at=created_at,
@@ -108,6 +112,13 @@ def _add_timeline(context: SampleContext, job: Job, crew: Crew) -> None:
         signed_at = job.accepted_at + HAUL_DURATION
         add_timeline_entry(session, job, TimelineAction.ACCEPTED, driver_id, job.accepted_at)
         add_timeline_entry(session, job, TimelineAction.SIGNED, driver_id, signed_at)
+    if job.return_count:
+        returned_at = signed_at + CORRECTION_DURATION / 2
+        corrected_at = signed_at + CORRECTION_DURATION
+        add_timeline_entry(
+            session, job, TimelineAction.RETURNED, office_id, returned_at, reason=RETURN_REASON
+        )
+        add_timeline_entry(session, job, TimelineAction.SIGNED, driver_id, corrected_at)
     decision = TimelineAction(job.status)
     add_timeline_entry(session, job, decision, office_id, job.updated_at, reason=job.reject_reason)
 
@@ -139,12 +150,12 @@ def _add_assignments_and_permits(context: SampleContext, job: Job, crew: Crew) -
 
 
 async def _build_waybill(
-    context: SampleContext, job: Job, crew: Crew, signature_keys: dict[str, str]
+    context: SampleContext, job: Job, crew: Crew, copy_index: int, signature_keys: dict[str, str]
 ) -> Waybill:
     photo = WaybillPhoto(id=uuid4(), sort_index=0)
-    files = {photo.id: await photograph_waybill(context, job, crew)}
+    files = {photo.id: await photograph_waybill(context, job, crew, copy_index)}
     await store_photo_files(context.storage, [photo], declared_ids=[photo.id], files=files)
-    signed_at = job.scheduled_at + HAUL_DURATION
+    signed_at = job.scheduled_at + HAUL_DURATION + copy_index * CORRECTION_DURATION
     return Waybill(
         company_id=job.company_id,
         job_id=job.id,
@@ -181,6 +192,10 @@ async def add_job_history(context: SampleContext) -> None:
         customer: await context.store_file(render_signature(draw_signature(signer_name)), "png")
         for customer, signer_name in SIGNER_NAMES_BY_CUSTOMER.items()
     }
-    waybills = (_build_waybill(context, job, crew, signature_keys) for job, crew in hauls)
+    waybills = (
+        _build_waybill(context, job, crew, copy_index, signature_keys)
+        for job, crew in hauls
+        for copy_index in range(job.return_count + 1)
+    )
     session.add_all(await asyncio.gather(*waybills))
     await session.flush()

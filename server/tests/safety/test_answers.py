@@ -76,6 +76,7 @@ async def test_unit_of_another_company_is_refused(driver_client, other_company):
         ("answers", "[]"),
         pytest.param("answers", "[" * 100_000, id="answers-deeply-nested"),
         pytest.param("answers", json.dumps(INCIDENT_ANSWERS | {"mood": 1}), id="answers-unknown"),
+        pytest.param("photoMetadata", json.dumps([{}] * 1000), id="photoMetadata-too-many"),
         ("catalogVersion", "99"),
         ("category", "complaint"),
     ],

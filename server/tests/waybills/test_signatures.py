@@ -9,7 +9,7 @@ from tests.support.fixtures import parametrize_shared_cases
 from tests.support.jobs import assign_job, get_job, post_job_action
 from tests.support.media import download_media
 from tests.support.notifications import list_notifications
-from tests.support.responses import get_error
+from tests.support.responses import get_error, get_invalid_fields
 from tests.support.waybills import (
     WaybillUpload,
     sign_waybill,
@@ -91,6 +91,12 @@ async def test_invalid_field_is_named(driver_client, waybill, name, value):
     error = (await sign_waybill(driver_client, waybill, **{name: value})).json()
 
     assert (error["code"], list(error["fields"])) == ("validation_error", [name])
+
+
+async def test_validation_stops_at_the_first_invalid_point(driver_client, waybill):
+    response = await sign_waybill(driver_client, waybill, strokes=[[{}] * 100] * 100)
+
+    assert get_invalid_fields(response) == ["strokes.0.0.x", "strokes.0.0.y"]
 
 
 async def test_waybill_with_a_missing_photo_cannot_be_signed(driver_client, job):

@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import Field, StrictBool, StrictInt, TypeAdapter, ValidationError
+from pydantic import FailFast, Field, StrictBool, StrictInt, TypeAdapter, ValidationError
 
 from winchline.core.errors import InvalidInputError
 from winchline.core.schemas import RequiredText, Timestamp
@@ -13,7 +13,7 @@ from winchline.safety.rules import MAX_COUNT_ANSWER
 
 _ADAPTERS: dict[SafetyQuestionType, TypeAdapter[Any]] = {
     SafetyQuestionType.CHOICE: TypeAdapter(str),
-    SafetyQuestionType.MULTIPLE_CHOICE: TypeAdapter(list[str]),
+    SafetyQuestionType.MULTIPLE_CHOICE: TypeAdapter(Annotated[list[str], FailFast()]),
     SafetyQuestionType.BOOLEAN: TypeAdapter(StrictBool),
     SafetyQuestionType.COUNT: TypeAdapter(Annotated[StrictInt, Field(ge=1, le=MAX_COUNT_ANSWER)]),
     SafetyQuestionType.DATETIME: TypeAdapter(Timestamp),

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, FailFast, Field
 
 from winchline.core.photos import PhotoResponse, check_unique_photo_ids
 from winchline.core.schemas import Name, Schema, Timestamp
@@ -15,6 +15,9 @@ from winchline.waybills.rules import (
 )
 
 PadSize = Annotated[float, Field(ge=1, le=MAX_PAD_SIZE)]
+
+# Without FailFast, a body of empty points builds two errors for every three bytes.
+Stroke = Annotated[list[SignaturePoint], FailFast()]
 
 
 def _check_point_count(strokes: Strokes) -> Strokes:
@@ -44,7 +47,7 @@ class SignatureRequest(Schema):
     signed_at: Timestamp
     pad_width: PadSize
     pad_height: PadSize
-    strokes: Annotated[list[list[SignaturePoint]], AfterValidator(_check_point_count)]
+    strokes: Annotated[list[Stroke], FailFast(), AfterValidator(_check_point_count)]
 
 
 class WaybillResponse(Schema):
