@@ -39,7 +39,7 @@ function drawText(
 
 /** Leaves the context's origin at the paper's top left corner. */
 function drawPaper(context: CanvasRenderingContext2D): void {
-  context.translate(PHOTO_SIZE.width / 2, PHOTO_SIZE.height * 0.46);
+  context.translate(PHOTO_SIZE.width / 2, PHOTO_SIZE.height / 2);
   context.rotate((Math.random() - 0.5) * 0.1);
   context.translate(-PAPER_SIZE.width / 2, -PAPER_SIZE.height / 2);
   context.fillStyle = '#00000040';
