@@ -27,8 +27,14 @@ export function useDeclineJob(jobId: string): UseMutationResult<DeclinedJob, Err
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (reason: string) => declineJob(jobId, { reason }),
-    // Awaited, so that the job has left the Jobs tab by the time the driver is back on it.
-    onSuccess: () => queryClient.invalidateQueries(unfinishedJobsQuery),
+    onSuccess: () => {
+      const { queryKey } = unfinishedJobsQuery;
+      // The list keeps its age, which decides the sent queue items that are still laid over it.
+      const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+      queryClient.setQueryData(queryKey, (jobs) => jobs?.filter(({ id }) => id !== jobId), {
+        updatedAt,
+      });
+    },
     onError: () => void queryClient.invalidateQueries({ queryKey: ['jobs'] }),
   });
 }

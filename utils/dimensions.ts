@@ -19,8 +19,8 @@ function normalizeUnits(text: string): string {
     .replace(/[″“”]|''|inches|inch|in\.?/g, '"');
 }
 
-/** A tenth of an inch is the resolution at which dimensions are shown and compared. */
-export function convertToInchTenths(feet: number): number {
+/** A tenth of an inch is the resolution at which dimensions are shown and sent. */
+function convertToInchTenths(feet: number): number {
   return Math.round(feet * TENTHS_PER_FOOT);
 }
 

@@ -5,13 +5,9 @@ export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
 }
 
-export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
-  return count === 1 ? singular : plural;
-}
-
 /** "1 axle", "1,200 jobs". */
-export function formatCount(count: number, singular: string, plural?: string): string {
-  return `${formatInteger(count)} ${pluralizeNoun(count, singular, plural)}`;
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** "TX", "TX and NM", "width, height and length". */

@@ -26,7 +26,7 @@ export function formatCalendarDate(date: string, pattern = 'MMM d'): string {
 }
 
 /** "16:00" becomes "4:00 PM". */
-export function formatClockTime(time: string): string {
+function formatClockTime(time: string): string {
   const hour = Number(time.slice(0, 2));
   return `${hour % 12 || 12}:${time.slice(3, 5)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
@@ -55,7 +55,7 @@ export function formatTime(
  * "Today", "Tomorrow", "Yesterday", "Thu", "Jan 20" or "Dec 14, 2026". A bare weekday always means
  * the coming one, so that an overdue job cannot be read as next week's.
  */
-export function formatDay(
+function formatDay(
   instant: Instant,
   timeZone: string,
   { now = Date.now() }: DeviceClock = {},

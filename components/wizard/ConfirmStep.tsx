@@ -12,7 +12,6 @@ import { formatCount, joinDetails } from '../../utils/text';
 import { formatDateTime } from '../../utils/times';
 import { formatWeight } from '../../utils/weights';
 import { AppText } from '../ui/AppText';
-import { FormContainer } from '../ui/FormContainer';
 import { LabelValueRow } from '../ui/LabelValueRow';
 import { Panel } from '../ui/Panel';
 import { RouteStops } from '../ui/RouteStops';
@@ -22,6 +21,7 @@ import { TextField } from '../ui/TextField';
 import { showErrorToast, showSuccessToast } from '../ui/toast';
 import { OversizeWarning } from './OversizeWarning';
 import { StepButtons } from './StepButtons';
+import { StepForm } from './StepForm';
 import type { AcceptWizardState, Rig } from './useAcceptWizard';
 
 interface ConfirmStepProps {
@@ -81,8 +81,8 @@ export function ConfirmStep({
   }
 
   return (
-    <FormContainer
-      error={wizard.error}
+    <StepForm
+      wizard={wizard}
       footer={
         <StepButtons
           label="Confirm and go"
@@ -133,6 +133,6 @@ export function ConfirmStep({
           )}
         </Panel>
       )}
-    </FormContainer>
+    </StepForm>
   );
 }

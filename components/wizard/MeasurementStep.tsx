@@ -12,11 +12,11 @@ import { DimensionField } from '../measurements/DimensionField';
 import { WeightField } from '../measurements/WeightField';
 import { AppText } from '../ui/AppText';
 import { ColumnRow } from '../ui/ColumnRow';
-import { FormContainer } from '../ui/FormContainer';
 import { Panel } from '../ui/Panel';
 import { MeasurementDrawing } from './MeasurementDrawing';
 import { OversizeWarning } from './OversizeWarning';
 import { StepButtons } from './StepButtons';
+import { StepForm } from './StepForm';
 import type { AcceptWizardState, Rig } from './useAcceptWizard';
 
 interface MeasurementStepProps {
@@ -47,8 +47,8 @@ export function MeasurementStep({ wizard, rig, onBack }: MeasurementStepProps): 
   }
 
   return (
-    <FormContainer
-      error={wizard.error}
+    <StepForm
+      wizard={wizard}
       footer={<StepButtons onBack={onBack} onPress={wizard.finishMeasuring} />}
     >
       <Panel>
@@ -74,6 +74,6 @@ export function MeasurementStep({ wizard, rig, onBack }: MeasurementStepProps): 
           These start as an estimate. Correct them to what you measure on the loaded rig.
         </AppText>
       )}
-    </FormContainer>
+    </StepForm>
   );
 }

@@ -18,7 +18,7 @@ import {
   rigFormSchema,
   type RigFormValues,
 } from '../../utils/rigForm';
-import type { DriverUnit } from '../../utils/unitAvailability';
+import { getUnitAvailability, type DriverUnit } from '../../utils/unitAvailability';
 
 export const WIZARD_STEPS = ['truck', 'trailer', 'measurements', 'confirm'] as const;
 
@@ -103,14 +103,18 @@ export function useAcceptWizard(job: JobDetail, units: readonly DriverUnit[]): A
     }
   }
 
+  function returnToUnitStep({ type, unitNumber }: DriverUnit): void {
+    const kind = type === 'truck' ? 'truck' : 'trailer';
+    setStep(kind);
+    setError(`${unitNumber} is no longer available. Choose another ${kind}.`);
+  }
+
   function showRefusal(refusal: unknown, { truck, trailer }: Rig): void {
     const fields = refusal instanceof ApiError ? refusal.fields : {};
     if ('truckId' in fields) {
-      setStep('truck');
-      setError(`${truck.unitNumber} is no longer available. Choose another truck.`);
+      returnToUnitStep(truck);
     } else if ('trailerId' in fields && trailer) {
-      setStep('trailer');
-      setError(`${trailer.unitNumber} is no longer available. Choose another trailer.`);
+      returnToUnitStep(trailer);
     } else {
       setError(getErrorMessage(refusal));
     }
@@ -122,6 +126,14 @@ export function useAcceptWizard(job: JobDetail, units: readonly DriverUnit[]): A
       return null;
     }
     const { truck, trailer } = acceptedRig;
+    // The server does not refuse a queued acceptance, so a unit known to be unavailable stops here.
+    const unavailableUnit = [truck, trailer].find(
+      (unit) => unit && !getUnitAvailability(unit).isSelectable,
+    );
+    if (unavailableUnit) {
+      returnToUnitStep(unavailableUnit);
+      return null;
+    }
     const measurements = readRigFormValues(values);
     try {
       return await acceptMutation.mutateAsync({

@@ -21,6 +21,9 @@ test('choosing units in the sample company', async ({ openPhone }) => {
   await captureVariants(phone, 'wizard/trailer');
   await pressContinue(phone);
   await captureScreen(phone, 'wizard/measurements-permit-not-issued');
+  await pressContinue(phone);
+  await expect(phone.getByRole('checkbox')).toBeInViewport({ ratio: 1 });
+  await captureScreen(phone, 'wizard/measurements-not-acknowledged');
 });
 
 test('measuring and confirming', async ({ company, openPhone }) => {

@@ -142,3 +142,20 @@ it('saves the rig as a preset named after its units', async () => {
     trailerId: 'float-1',
   });
 });
+
+it('does not accept with a trailer that went out of service after it was chosen', async () => {
+  const { api, services } = await openMeasurements();
+  api.handlers['GET /assets'] = buildAssetPage([
+    buildTruck(),
+    buildFloat({ isOutOfService: true }),
+  ]);
+  await act(() => services.queryClient.invalidateQueries({ queryKey: ['assets'] }));
+  await pressButton('Continue');
+
+  await pressButton('Confirm and go');
+
+  expect(
+    await screen.findByText('F-22 is no longer available. Choose another trailer.'),
+  ).toBeOnTheScreen();
+  expect(api.getRequests(ACCEPT_ROUTE)).toEqual([]);
+});
