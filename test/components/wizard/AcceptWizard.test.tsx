@@ -128,11 +128,7 @@ it('saves the rig as a preset named after its units', async () => {
   const { api } = await openMeasurements({ 'POST /presets': buildPreset() });
   await pressButton('Continue');
 
-  await fireEvent(
-    await screen.findByRole('switch', { name: /Save as preset/ }),
-    'valueChange',
-    true,
-  );
+  await fireEvent.press(await screen.findByText('Save as preset'));
   await pressButton('Confirm and go');
 
   await waitFor(() => expect(api.getRequests('POST /presets')).toHaveLength(1));
