@@ -4,7 +4,17 @@ import { Platform } from 'react-native';
 import { createFakeStorage } from '../../../../dev/standIns/fakeStorage';
 import { createNativePushGateway } from '../../../../services/device/native/nativePushGateway';
 
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const library = jest.mocked(Notifications);
 const MESSAGE = { id: 'n1', title: 'New job', body: 'Shaker tank', deepLink: '/jobs/1' };
