@@ -35,6 +35,14 @@ async def test_assignment_is_emailed_once(app, company):
     assert await list_recipients(app) == [company.driver.email]
 
 
+async def test_rig_move_is_one_email(app, company):
+    await create_assigned_job(company, count=3)
+
+    await run_task_after(app, minutes=10)
+
+    assert [mail.subject for mail in await list_outbox_mail(app)] == ["3 jobs are waiting for you"]
+
+
 async def test_email_gives_the_time_in_the_zone_of_the_company(app, company):
     await create_assigned_job(company, scheduledAt="2027-01-15T15:00:00Z")
 

@@ -50,3 +50,18 @@ async def test_chunked_body_is_refused_at_the_limit(client):
 
     assert response.json()["code"] == "payload_too_large"
     assert body.sent_byte_count == MAX_JSON_BODY_BYTES + len(CHUNK)
+
+
+@pytest.mark.parametrize(
+    ("role", "path", "field", "value"),
+    [
+        ("driver", "/signatures", "strokes", [[0] * 1_000] * 100),
+        ("driver", "/notifications/read", "ids", [0] * 1_000),
+        ("office", "/jobs", "routeStates", [0] * 1_000),
+    ],
+)
+async def test_long_invalid_list_yields_one_error(company, role, path, field, value):
+    """An error per item would let a 1 MB body take hundreds of megabytes."""
+    response = await getattr(company, role).post(path, json={field: value})
+
+    assert sum(name.startswith(field) for name in response.json()["fields"]) == 1

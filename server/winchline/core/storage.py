@@ -4,6 +4,7 @@ import asyncio
 import os
 import re
 from collections.abc import Iterator
+from contextlib import suppress
 from pathlib import Path
 from typing import Annotated, Protocol
 from uuid import uuid4
@@ -40,9 +41,6 @@ def get_key_stem(key: str) -> str:
 
 
 def _sync_directory(directory: Path) -> None:
-    # Windows cannot open a directory; NTFS journals the rename by itself.
-    if os.name != "posix":
-        return
     descriptor = os.open(directory, os.O_RDONLY)
     try:
         os.fsync(descriptor)
@@ -72,8 +70,12 @@ class FileMediaStorage:
                 await file.flush()
                 await asyncio.to_thread(os.fsync, file.fileno())
             await aiofiles.os.replace(temporary_path, path)
-            await asyncio.to_thread(_sync_directory, path.parent)
+            # The entries of the file and of its directory, which may be new, must also survive.
+            for directory in (path.parent, self._directory):
+                await asyncio.to_thread(_sync_directory, directory)
         except OSError as error:
+            with suppress(OSError):
+                await aiofiles.os.remove(temporary_path)
             raise StorageUnavailableError(f"cannot write key={key}: {error.strerror}") from error
 
     async def read_file(self, key: str) -> bytes:
