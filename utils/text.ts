@@ -22,3 +22,22 @@ export function formatList(items: readonly string[], conjunction = 'and'): strin
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+const PUNCTUATION_PATTERN = /[-–—#.,'’]/g;
+
+function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(ACCENT_PATTERN, '')
+    .replace(PUNCTUATION_PATTERN, '')
+    .toLowerCase();
+}
+
+/** True when `text` has every word of `searchText`, ignoring case, accents and punctuation. */
+export function matchesSearch(text: string, searchText: string): boolean {
+  const normalizedText = normalizeForSearch(text);
+  return normalizeForSearch(searchText)
+    .split(/\s+/)
+    .every((word) => normalizedText.includes(word));
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { matchesSearch } from '../../utils/text';
 import { ChipScroller } from '../ui/ChipScroller';
 import { FormTextField } from '../ui/FormTextField';
 import { OptionChip } from '../ui/OptionChip';
@@ -24,9 +25,7 @@ export function SuggestedTextField({
   const typedText = field.value.trim();
   const matches = suggestions.includes(typedText)
     ? []
-    : suggestions.filter((suggestion) =>
-        suggestion.toLowerCase().includes(typedText.toLowerCase()),
-      );
+    : suggestions.filter((suggestion) => matchesSearch(suggestion, typedText));
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { formatCount, formatList, joinDetails } from '../../utils/text';
+import { formatCount, formatList, joinDetails, matchesSearch } from '../../utils/text';
 
 it.each([
   [0, '0 jobs'],
@@ -18,4 +18,18 @@ it.each([
 
 it('leaves absent details out of the joined line', () => {
   expect(joinDetails('M. Vega', null, '', false, 'T-410')).toBe('M. Vega · T-410');
+});
+
+it.each([
+  ['Adrian Muñoz', 'munoz'],
+  ['Adrian Muñoz', ' Muñoz,  adr'],
+  ['Cody O’Neal', "o'neal"],
+  ['T-410', 't410'],
+  ['T-410', ''],
+])('matches %p to the search %p', (text, searchText) => {
+  expect(matchesSearch(text, searchText)).toBe(true);
+});
+
+it('does not match a search with a word that the text lacks', () => {
+  expect(matchesSearch('Adrian Muñoz', 'luis munoz')).toBe(false);
 });
