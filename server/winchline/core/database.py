@@ -5,11 +5,13 @@ from datetime import datetime
 from enum import StrEnum
 from functools import cache
 from http import HTTPMethod
+from selectors import EVENT_READ, DefaultSelector
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from fastapi import Depends, Request
-from sqlalchemy import DateTime, Double, Enum, MetaData, Text
+from sqlalchemy import AdaptedConnection, DateTime, Double, Enum, MetaData, Text, event
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -72,17 +74,29 @@ class Base(DeclarativeBase):
     }
 
 
+def _check_connection_is_open(connection: AdaptedConnection, *_pool_records: object) -> None:
+    """Make the pool replace a closed connection, without the round trip of pool_pre_ping.
+
+    The socket of an idle connection is readable only when PostgreSQL or a keepalive has closed it.
+    """
+    with DefaultSelector() as selector:
+        selector.register(connection.driver_connection.fileno(), EVENT_READ)
+        if selector.select(timeout=0):
+            raise DisconnectionError("the pooled connection was closed")
+
+
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         settings.sqlalchemy_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
         # Parameters include password hashes and positions, which must stay out of the logs.
         hide_parameters=True,
         connect_args=CONNECTION_PARAMETERS,
     )
+    event.listen(engine.sync_engine, "checkout", _check_connection_is_open)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
