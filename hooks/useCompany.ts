@@ -9,13 +9,15 @@ import {
 import {
   regenerateCompanyCode,
   updateCompany,
+  type BlanketPermitResponse,
   type CompanyResponse,
   type CompanyUpdate,
+  type RouteState,
 } from '../services/api/generated';
 import { companyQuery } from '../services/queries/company';
 import { getDeviceTimeZone } from '../utils/timeZones';
 
-export type CompanyMutation<Input> = UseMutationResult<CompanyResponse, Error, Input>;
+type CompanyMutation<Input> = UseMutationResult<CompanyResponse, Error, Input>;
 
 export function useCompany(): UseQueryResult<CompanyResponse> {
   return useQuery(companyQuery);
@@ -28,7 +30,11 @@ export function useCompanyTimeZone(): string {
   return data?.timeZone ?? getDeviceTimeZone();
 }
 
-export function useCompanyMutation<Input>(
+export function useBlanketPermit(state: RouteState): BlanketPermitResponse | undefined {
+  return useCompany().data?.blanketPermits.find((blanket) => blanket.state === state);
+}
+
+function useCompanyMutation<Input>(
   sendChange: (input: Input) => Promise<CompanyResponse>,
 ): CompanyMutation<Input> {
   const queryClient = useQueryClient();

@@ -1,5 +1,5 @@
 import type { ImageSource } from 'expo-image';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
@@ -25,13 +25,5 @@ export function useGetMediaSource(): (mediaKey: string) => ImageSource {
       cacheKey: mediaKey,
     }),
     [apiUrl, accessToken],
-  );
-}
-
-export function useMediaSource(mediaKey: string | null | undefined): ImageSource | undefined {
-  const getMediaSource = useGetMediaSource();
-  return useMemo(
-    () => (mediaKey ? getMediaSource(mediaKey) : undefined),
-    [getMediaSource, mediaKey],
   );
 }

@@ -28,7 +28,7 @@ import { companyQuery } from '../services/queries/company';
 import { cursorPagingOptions } from '../services/queries/paging';
 import { createPermitQuery } from '../services/queries/permits';
 
-export type PermitMutation<Input> = UseMutationResult<unknown, Error, Input>;
+type PermitMutation<Input> = UseMutationResult<unknown, Error, Input>;
 
 export function usePermitPages(
   params: ListPermitsParams,

@@ -5,6 +5,7 @@ import { createHttpClient } from './api/createHttpClient';
 import { registerApiClient } from './api/sendRequest';
 import { createAppearanceSetting, type AppearanceSetting } from './createAppearanceSetting';
 import type { DeviceServices } from './device/deviceServices';
+import { removeExportsOnSignOut } from './exports/shareExport';
 import { removePdfsOnUserChange } from './permits/permitPdfs';
 import {
   createPositionSharing,
@@ -44,6 +45,7 @@ export function createAppServices({ device, apiUrl }: AppDependencies): AppServi
   const waitForSavedQueries = persistQueryCache(queryClient, session, device.storage);
   const syncServices = createSync({ apiUrl, device, queryClient, session, waitForSavedQueries });
   removePdfsOnUserChange(device.files, session);
+  removeExportsOnSignOut(device.files, session);
 
   return {
     ...syncServices,

@@ -20,11 +20,12 @@ export function BrandScreen({ children }: { children: ReactNode }): ReactElement
   const insets = useSafeAreaInsets();
   const isSmallScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_DRAWING;
   const paddingHorizontal = isSmallScreen ? spacing.lg : spacing.xl;
-  const isFocused = useIsFocused();
+  // The offline banner takes over the top inset, and with it the status bar's background.
+  const isUnderStatusBar = useIsFocused() && insets.top > 0;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.brand }]}>
-      {isFocused && <StatusBar style="light" />}
+      {isUnderStatusBar && <StatusBar style="light" />}
       <KeyboardAwareScrollView
         bottomOffset={2 * sizes.mainButton}
         bounces={false}

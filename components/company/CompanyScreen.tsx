@@ -1,33 +1,25 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { spacing } from '../../constants/theme';
 import { useCompany } from '../../hooks/useCompany';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useUsers } from '../../hooks/useUsers';
 import type { UserResponse } from '../../services/api/generated';
 import { joinDetails } from '../../utils/text';
 import { getTimeZoneName } from '../../utils/timeZones';
-import { BlanketPermitsSection } from '../permits/BlanketPermitsSection';
 import { IconButton } from '../ui/IconButton';
 import { NoResultsView } from '../ui/NoResultsView';
 import { PagedList } from '../ui/PagedList';
-import { hasUsableData, QueryView } from '../ui/QueryView';
 import { ScreenContainer } from '../ui/ScreenContainer';
-import { SearchInput } from '../ui/SearchInput';
-import { SectionHeading } from '../ui/SectionHeading';
 import { TabHeader } from '../ui/TabHeader';
-import { CompanyCodeCard } from './CompanyCodeCard';
-import { JoinRequestCard } from './JoinRequestCard';
+import { useHeaderSearch } from '../ui/useHeaderSearch';
+import { CompanyOverview } from './CompanyOverview';
 import { MemberRow } from './MemberRow';
 
-const MIN_MEMBER_COUNT_FOR_SEARCH = 8;
-
-/** Active people come first; each part keeps the server's order. */
-function searchMembers(members: UserResponse[], searchText: string): UserResponse[] {
+/** Lists active people, then deactivated ones. Join requests are left out. */
+function searchMembers(users: UserResponse[], searchText: string): UserResponse[] {
   const term = searchText.trim().toLowerCase();
-  const matches = members.filter(({ name, email }) =>
+  const matches = users.filter(({ name, email }) =>
     `${name} ${email}`.toLowerCase().includes(term),
   );
   return [
@@ -40,67 +32,55 @@ export function CompanyScreen(): ReactElement {
   const { companyName } = useCurrentUser();
   const companyQuery = useCompany();
   const usersQuery = useUsers();
-  const [searchText, setSearchText] = useState('');
-  const users = usersQuery.data ?? [];
-  const applicants = users.filter(({ status }) => status === 'pending');
-  const members = users.filter(({ status }) => status !== 'pending');
-  const activeCount = members.filter(({ status }) => status === 'active').length;
+  const { isSearching, searchText, searchButton, searchInput } = useHeaderSearch({
+    button: 'Search people',
+    input: 'Name or email',
+  });
+  const company = companyQuery.data;
+  const users = usersQuery.data;
+  const screenQuery = {
+    data: company && users,
+    error: companyQuery.error ?? usersQuery.error,
+    fetchStatus: usersQuery.fetchStatus,
+    refetch: () => Promise.all([companyQuery.refetch(), usersQuery.refetch()]),
+  };
+
+  const actions = (
+    <>
+      {searchButton}
+      {!isSearching && (
+        <IconButton
+          icon="create-outline"
+          label="Edit company"
+          onPress={() => router.navigate('/company/edit')}
+        />
+      )}
+    </>
+  );
 
   return (
     <ScreenContainer
       header={
         <TabHeader
           title="Company"
-          subtitle={joinDetails(
-            companyName,
-            companyQuery.data && getTimeZoneName(companyQuery.data.timeZone),
-          )}
-          actions={
-            <IconButton
-              icon="create-outline"
-              label="Edit company"
-              onPress={() => router.navigate('/company/edit')}
-            />
-          }
-        />
+          subtitle={joinDetails(companyName, company && getTimeZoneName(company.timeZone))}
+          actions={actions}
+        >
+          {searchInput}
+        </TabHeader>
       }
     >
-      {hasUsableData(companyQuery) ? (
-        <PagedList
-          query={{
-            ...usersQuery,
-            refetch: () => Promise.all([usersQuery.refetch(), companyQuery.refetch()]),
-          }}
-          items={searchMembers(members, searchText)}
-          getItemKey={(member) => member.id}
-          renderItem={(member) => <MemberRow member={member} />}
-          emptyView={<NoResultsView />}
-          header={
-            <View style={styles.header}>
-              <CompanyCodeCard company={companyQuery.data} />
-              {applicants.length > 0 && <SectionHeading title="Join requests" />}
-              {applicants.map((applicant) => (
-                <JoinRequestCard key={applicant.id} applicant={applicant} />
-              ))}
-              <BlanketPermitsSection company={companyQuery.data} />
-              <SectionHeading title="People" detail={usersQuery.data && `${activeCount} active`} />
-              {members.length >= MIN_MEMBER_COUNT_FOR_SEARCH && (
-                <SearchInput
-                  label="Search people"
-                  value={searchText}
-                  onChangeText={setSearchText}
-                />
-              )}
-            </View>
-          }
-        />
-      ) : (
-        <QueryView query={companyQuery}>{() => null}</QueryView>
-      )}
+      <PagedList
+        query={screenQuery}
+        items={searchMembers(users ?? [], searchText)}
+        getItemKey={(member) => member.id}
+        renderItem={(member) => <MemberRow member={member} />}
+        scrollResetKey={searchText}
+        emptyView={<NoResultsView />}
+        header={
+          !isSearching && company && users && <CompanyOverview company={company} users={users} />
+        }
+      />
     </ScreenContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.md },
-});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ROUTE_STATE_NAMES } from '../../constants/jobs';
-import { useCompany } from '../../hooks/useCompany';
+import { useBlanketPermit } from '../../hooks/useCompany';
 import type { JobDetail, RouteState } from '../../services/api/generated';
 import { getJobTrip } from '../../utils/jobTrip';
 import { computeBlanketCoverage, describeCoverageGap } from '../../utils/permitCoverage';
@@ -19,7 +19,7 @@ export function AwaitedPermitCard({
   job: JobDetail;
   state: RouteState;
 }): ReactElement {
-  const blanket = useCompany().data?.blanketPermits.find((candidate) => candidate.state === state);
+  const blanket = useBlanketPermit(state);
   const rowProps = { leading: <StateSquare state={state} />, title: ROUTE_STATE_NAMES[state] };
 
   if (!blanket?.isEnabled) {

@@ -7,14 +7,14 @@ import { MutationSheet } from '../ui/MutationSheet';
 import { ReasonSheet } from '../ui/ReasonSheet';
 import { useSheetMutation } from '../ui/useSheetMutation';
 
-export type ConfirmedAction = Exclude<PermitAction, 'advance' | 'edit_dimensions' | 'upload_pdf'>;
+export type WorkflowAction = Exclude<PermitAction, 'edit_dimensions' | 'upload_pdf'>;
 
 const BLOCK_REASONS = ['Route survey needed', 'Escort required', 'Denied by the state'];
 
 interface PermitActionSheetsProps {
   permit: PermitResponse;
   /** The action whose sheet is open. */
-  action: ConfirmedAction | null;
+  action: WorkflowAction | null;
   onClose: () => void;
 }
 
@@ -43,6 +43,16 @@ export function PermitActionSheets({
         confirmLabel="Block permit"
         isDestructive
         onConfirm={(blockedReason) => blocking.send({ status: 'blocked', blockedReason })}
+      />
+      <MutationSheet
+        isVisible={action === 'advance'}
+        title="Has the state issued it?"
+        message="The driver is notified at once and will rely on it."
+        confirmLabel="Yes, it’s issued"
+        successMessage="Permit issued"
+        mutation={permitUpdate}
+        input={{ status: 'issued' }}
+        onClose={onClose}
       />
       <MutationSheet
         isVisible={action === 'unblock'}

@@ -8,9 +8,7 @@ import { ActionBar } from '../ui/ActionBar';
 import { ActionButton } from '../ui/ActionButton';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { showSuccessToast } from '../ui/toast';
-import { PermitActionSheets, type ConfirmedAction } from './PermitActionSheets';
-
-type WorkflowAction = 'advance' | ConfirmedAction;
+import { PermitActionSheets, type WorkflowAction } from './PermitActionSheets';
 
 const WORKFLOW_ACTIONS: WorkflowAction[] = [
   'advance',
@@ -30,7 +28,7 @@ function getMainAction(permit: PermitResponse): WorkflowAction {
 
 export function PermitActions({ permit }: { permit: PermitResponse }): ReactElement | null {
   const advance = useUpdatePermit(permit.id);
-  const [openSheet, setOpenSheet] = useState<'menu' | ConfirmedAction | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | WorkflowAction | null>(null);
   const allowedActions = WORKFLOW_ACTIONS.filter((action) =>
     permit.allowedActions.includes(action),
   );
@@ -51,7 +49,8 @@ export function PermitActions({ permit }: { permit: PermitResponse }): ReactElem
 
   function startAction(action: WorkflowAction): void {
     advance.reset();
-    if (action === 'advance') {
+    // Issuing tells the driver that the load is covered, so a double tap must not reach it.
+    if (action === 'advance' && permit.nextStatus !== 'issued') {
       advance.mutate(
         { status: permit.nextStatus },
         { onSuccess: () => showSuccessToast(`Permit ${permit.nextStatus}`) },

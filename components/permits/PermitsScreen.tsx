@@ -13,13 +13,12 @@ import { getPagedItems } from '../../services/queries/paging';
 import { EmptyDrawing } from '../drawings/EmptyDrawing';
 import { EmptyView } from '../ui/EmptyView';
 import { FilterChips } from '../ui/FilterChips';
-import { IconButton } from '../ui/IconButton';
 import { NoResultsView } from '../ui/NoResultsView';
 import type { ChipOption } from '../ui/OptionChip';
 import { PagedList } from '../ui/PagedList';
 import { ScreenContainer } from '../ui/ScreenContainer';
-import { SearchInput } from '../ui/SearchInput';
 import { TabHeader } from '../ui/TabHeader';
+import { useHeaderSearch } from '../ui/useHeaderSearch';
 import { PermitCard } from './PermitCard';
 
 type PermitFilter = 'todo' | 'finished' | PermitStatus;
@@ -49,8 +48,11 @@ function describeWorkload(counts: PermitCounts | undefined): string {
 
 export function PermitsScreen(): ReactElement {
   const [filter, setFilter] = useState<PermitFilter>('todo');
-  const [searchText, setSearchText] = useState<string | null>(null);
-  const search = useDebouncedValue(searchText?.trim() || undefined);
+  const { searchText, searchButton, searchInput } = useHeaderSearch({
+    button: 'Search permits',
+    input: 'Ticket, load or customer',
+  });
+  const search = useDebouncedValue(searchText || undefined);
   const query = usePermitPages({ ...getFilterParams(filter), search });
   // The to-do list stays loaded, so that the chips keep their counts while another filter loads.
   const counts = usePermitPages(getFilterParams('todo')).data?.pages[0]?.counts;
@@ -74,29 +76,8 @@ export function PermitsScreen(): ReactElement {
   return (
     <ScreenContainer
       header={
-        <TabHeader
-          title="Permits"
-          subtitle={describeWorkload(counts)}
-          actions={
-            searchText === null ? (
-              <IconButton
-                icon="search-outline"
-                label="Search permits"
-                onPress={() => setSearchText('')}
-              />
-            ) : (
-              <IconButton icon="close" label="Close search" onPress={() => setSearchText(null)} />
-            )
-          }
-        >
-          {searchText !== null && (
-            <SearchInput
-              label="Ticket, load or customer"
-              value={searchText}
-              onChangeText={setSearchText}
-              autoFocus
-            />
-          )}
+        <TabHeader title="Permits" subtitle={describeWorkload(counts)} actions={searchButton}>
+          {searchInput}
         </TabHeader>
       }
     >

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useBlanketPermit } from '../../hooks/useCompany';
 import type { PermitResponse } from '../../services/api/generated';
 import { formatExpiry, formatLimits } from '../../utils/permitLimits';
 import { joinDetails } from '../../utils/text';
@@ -8,9 +9,10 @@ import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 
 export function PrintedLimitsRow({ permit }: { permit: PermitResponse }): ReactElement | null {
+  const blanket = useBlanketPermit(permit.state);
   const canEdit = permit.allowedActions.includes('edit_dimensions');
   const limitsText = joinDetails(
-    formatLimits(permit),
+    formatLimits(permit.blanket && blanket ? blanket : permit),
     permit.blanket && formatExpiry(permit.blanketExpiresOn),
   );
   if (!canEdit && limitsText === '') {

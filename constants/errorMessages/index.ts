@@ -1,6 +1,5 @@
 import { ACCOUNT_ERROR_MESSAGES } from './accounts';
 import { ASSET_ERROR_MESSAGES } from './assets';
-import { HAZARD_ERROR_MESSAGES } from './hazards';
 import { JOB_ERROR_MESSAGES } from './jobs';
 import { PERMIT_ERROR_MESSAGES } from './permits';
 import { REPORT_ERROR_MESSAGES } from './reports';
@@ -12,7 +11,6 @@ export const ERROR_MESSAGES: Record<string, string> = {
   ...COMMON_ERROR_MESSAGES,
   ...ACCOUNT_ERROR_MESSAGES,
   ...ASSET_ERROR_MESSAGES,
-  ...HAZARD_ERROR_MESSAGES,
   ...JOB_ERROR_MESSAGES,
   ...PERMIT_ERROR_MESSAGES,
   ...REPORT_ERROR_MESSAGES,

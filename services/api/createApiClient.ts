@@ -1,7 +1,7 @@
 import { ApiError, hasErrorCode, hasErrorStatus } from './apiError';
 import type { ApiClient, ApiRequest } from './sendRequest';
 
-export const INVALID_TOKEN_CODE = 'invalid_token';
+const INVALID_TOKEN_CODE = 'invalid_token';
 
 /** The part of the session that authenticates requests. */
 export interface ApiCredentials {
@@ -28,10 +28,13 @@ export function createApiClient(httpClient: ApiClient, credentials: ApiCredentia
       }
     }
 
-    function sendWithToken(accessToken: string): Promise<ResponseBody> {
+    async function sendWithToken(accessToken: string): Promise<ResponseBody> {
       checkUser();
       const headers = { ...request.headers, Authorization: `Bearer ${accessToken}` };
-      return httpClient.send<ResponseBody>({ ...request, headers });
+      const body = await httpClient.send<ResponseBody>({ ...request, headers });
+      // A late response must not be written to the next user's cache.
+      checkUser();
+      return body;
     }
 
     const accessToken = await credentials.getAccessToken();

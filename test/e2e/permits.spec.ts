@@ -73,9 +73,11 @@ test('a load too wide for the Texas blanket gets a single-trip permit that opens
   const driverDownload = driverPage.waitForResponse(/\/media\/.*\.pdf$/);
   await uploadPdf(adminPage, PERMIT_PDF);
   await driverDownload;
-  for (const status of ['submitted', 'approved', 'issued', 'delivered']) {
-    await pressButton(adminPage, `Mark ${status}`);
-  }
+  await pressButton(adminPage, 'Mark submitted');
+  await pressButton(adminPage, 'Mark approved');
+  await pressButton(adminPage, 'Mark issued');
+  await pressSheetButton(adminPage, 'Yes, it’s issued');
+  await pressButton(adminPage, 'Mark delivered');
   await waitForNotification(driverPage, 'TX permit delivered');
   expect((await callApi(company.office, 'GET', `/jobs/${job.id}`)).attentionReasons).toEqual([]);
   // The saved copy of the cache is written at most once a second.

@@ -104,7 +104,12 @@ test('Company', async ({ openPhone }) => {
   await captureScreen(page, 'company/person');
   await pressButton(page, 'Deactivate');
   await captureScreen(page, 'company/deactivate');
-  await page.goto('/company/edit');
+  await page.goto('/company');
+  await pressButton(page, 'Search people');
+  await page.getByRole('searchbox').fill('Zane');
+  await captureScreen(page, 'company/people-no-results');
+  await pressButton(page, 'Close search');
+  await pressButton(page, 'Edit company');
   await expect(page.getByLabel('Company name')).toBeVisible();
   await captureScreen(page, 'company/edit');
 });

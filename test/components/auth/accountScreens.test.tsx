@@ -118,6 +118,17 @@ describe('Company', () => {
     expect(await screen.findByText('W9TR4B')).toBeOnTheScreen();
   });
 
+  test('searching narrows the list of people', async () => {
+    const users = [buildUser(), buildUser({ id: 'user-2', name: 'Dale Whitaker' })];
+    await renderAsAdmin('/company', { 'GET /users': buildPage(users) });
+
+    await pressButton('Search people');
+    await fillFields({ 'Name or email': 'whit' });
+
+    expect(await screen.findByText('Dale Whitaker')).toBeOnTheScreen();
+    expect(screen.queryByText('Marco Vega')).toBeNull();
+  });
+
   test('the last admin is told why they cannot be deactivated', async () => {
     await renderAsAdmin('/company/people/user-1', {
       'PATCH /users/user-1': buildErrorResponse(409, 'last_admin'),

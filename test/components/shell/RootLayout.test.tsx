@@ -68,7 +68,8 @@ test('a link that launches the app has the home screen to go back to', async () 
 });
 
 test('the next sign-in does not reopen the screen that was open at sign-out', async () => {
-  const { services, getPathname } = await renderApp({ path: '/profile/edit' });
+  const { services, getPathname } = await renderApp({ path: '/profile' });
+  await pressButton(/Marco Vega/);
   await fillFields({ 'Full name': 'Unsaved name' });
   await act(services.session.signOut);
 

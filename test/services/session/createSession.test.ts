@@ -146,6 +146,16 @@ describe('launch', () => {
   });
 });
 
+test('a response that arrives after the user has changed is discarded', async () => {
+  const { api, services } = await createTestApp();
+  api.handlers['GET /users'] = async () => {
+    await services.session.signOut();
+    return buildPage([buildUser()]);
+  };
+
+  await expect(listUsers()).rejects.toMatchObject({ kind: 'cancelled' });
+});
+
 test('signing out revokes the refresh token', async () => {
   const { api, services } = await createTestApp({ user: null });
   const response = buildSession(buildUser());

@@ -1,1 +1,0 @@
-export const HAZARD_ERROR_MESSAGES: Record<string, string> = {};
