@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { deleteMe, SafetyCategory, withdrawJoinRequest } from '../services/api/generated';
 import { useServices } from './useServices';
+import { useStores } from './useStores';
 
 export function useWithdrawJoinRequest(): UseMutationResult<void, Error, void> {
   const { session } = useServices();
@@ -9,7 +10,8 @@ export function useWithdrawJoinRequest(): UseMutationResult<void, Error, void> {
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const { safetyDrafts, session } = useServices();
+  const { session } = useServices();
+  const { safetyDrafts } = useStores();
   return useMutation({
     async mutationFn() {
       await deleteMe();

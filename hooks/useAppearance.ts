@@ -1,9 +1,8 @@
-import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 
 import type { AppearancePreference } from '../constants/theme';
-import { useServices } from './useServices';
+import { useStores } from './useStores';
 
 export function useAppearance(): AppearancePreference {
-  const { appearance } = useServices();
-  return useSyncExternalStore(appearance.subscribe, appearance.get);
+  return useStore(useStores().appearance);
 }

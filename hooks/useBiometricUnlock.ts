@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { IconName } from '../constants/theme';
 import { updateMe } from '../services/api/generated';
@@ -35,9 +35,7 @@ interface BiometricUnlock {
 export function useBiometricUnlock(): BiometricUnlock {
   const { biometricLock, device } = useServices();
   const user = useCurrentUser();
-  const preference = useSyncExternalStore(biometricLock.subscribe, () =>
-    biometricLock.getPreference(user.id),
-  );
+  const preference = useStore(biometricLock.preferences)[user.id] ?? 'undecided';
   const { data: enrolledKind } = useQuery({
     queryKey: ['biometrics'],
     queryFn: () => device.biometrics.getEnrolledKind(),

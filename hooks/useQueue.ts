@@ -1,4 +1,5 @@
 import { useMemo, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { AssetResponse } from '../services/api/generated';
@@ -11,7 +12,6 @@ import {
   applyQueuedItemsToAsset,
   type AssetWithQueue,
 } from '../services/queue/applyQueuedItemsToAsset';
-import type { WaybillDraft } from '../services/queue/createWaybillDrafts';
 import {
   filterItemsByKind,
   isNewerThanData,
@@ -19,15 +19,14 @@ import {
   type QueueItem,
   type QueueItemKind,
 } from '../services/queue/queueItem';
-import { useServices } from './useServices';
-import { useSessionState } from './useSession';
+import type { WaybillDraft } from '../store/createWaybillDrafts';
+import { useStores } from './useStores';
 
 function useFilteredItems(predicate: (item: QueueItem) => boolean): QueueItem[] {
-  const { queue } = useServices();
-  // The queue returns the signed-in user's items, so a change of user must render again.
-  useSessionState((state) => state.user?.id);
-  const getSnapshot = useShallow<void, QueueItem[]>(() => queue.getItems().filter(predicate));
-  return useSyncExternalStore(queue.subscribe, getSnapshot);
+  return useStore(
+    useStores().queueItems,
+    useShallow((items) => items.filter(predicate)),
+  );
 }
 
 /** The signed-in user's items that have not reached the server, oldest first. */
@@ -77,6 +76,6 @@ export function useAssetsWithQueue(
 }
 
 export function useWaybillDraft(jobId: string): WaybillDraft | undefined {
-  const { waybillDrafts } = useServices();
+  const { waybillDrafts } = useStores();
   return useSyncExternalStore(waybillDrafts.subscribe, () => waybillDrafts.find(jobId));
 }

@@ -3,11 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 
 import { SafetyCategory } from '../services/api/generated';
-import type { SafetyDraft } from '../services/safety/createSafetyDrafts';
+import type { SafetyDraft } from '../store/createSafetyDrafts';
 import { useServices } from './useServices';
+import { useStores } from './useStores';
 
 export function useSafetyDraft(category: SafetyCategory): SafetyDraft | undefined {
-  const { safetyDrafts } = useServices();
+  const { safetyDrafts } = useStores();
   return useSyncExternalStore(safetyDrafts.subscribe, () => safetyDrafts.find(category));
 }
 
@@ -15,7 +16,8 @@ export function useSafetyDraft(category: SafetyCategory): SafetyDraft | undefine
 export function useAddLibraryPhotos(
   category: SafetyCategory,
 ): UseMutationResult<void, Error, number> {
-  const { device, safetyDrafts } = useServices();
+  const { device } = useServices();
+  const { safetyDrafts } = useStores();
   return useMutation({
     mutationFn: async (maxCount: number) =>
       safetyDrafts.addLibraryPhotos(category, await device.pickers.pickPhotos(maxCount)),

@@ -1,13 +1,10 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 
 import type { AppServices } from '../services/createAppServices';
+import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<AppServices | null>(null);
 
 export function useServices(): AppServices {
-  const services = use(ServicesContext);
-  if (services === null) {
-    throw new Error('useServices was called outside ServicesContext');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

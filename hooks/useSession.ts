@@ -1,14 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import type { UserResponse } from '../services/api/generated';
 import type { SessionState } from '../services/session/createSession';
 import type { AccessLevel } from '../utils/access';
 import { useServices } from './useServices';
+import { useStores } from './useStores';
 
 export function useSessionState<Value>(selectValue: (state: SessionState) => Value): Value {
-  const { session } = useServices();
-  return useSyncExternalStore(session.subscribe, () => selectValue(session.getState()));
+  return useStore(useStores().sessionState, selectValue);
 }
 
 export function useAccessLevel(): AccessLevel {

@@ -3,7 +3,6 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createApiClient } from './api/createApiClient';
 import { createHttpClient } from './api/createHttpClient';
 import { registerApiClient } from './api/sendRequest';
-import { createAppearanceSetting, type AppearanceSetting } from './createAppearanceSetting';
 import type { DeviceServices } from './device/deviceServices';
 import { removeExportsOnSignOut } from './exports/shareExport';
 import { removePdfsOnUserChange } from './permits/permitPdfs';
@@ -13,7 +12,6 @@ import {
 } from './positionSharing/createPositionSharing';
 import { createQueryClient } from './queries/createQueryClient';
 import { persistQueryCache } from './queries/persistQueryCache';
-import { createSafetyDrafts, type SafetyDrafts } from './safety/createSafetyDrafts';
 import { createBiometricLock, type BiometricLock } from './session/createBiometricLock';
 import { createSession, type Session } from './session/createSession';
 import { createSync, type SyncServices } from './sync/createSync';
@@ -25,11 +23,9 @@ export interface AppDependencies {
 
 /** Everything that needs no React, so that background tasks can use it too. */
 export interface AppServices extends AppDependencies, SyncServices {
-  appearance: AppearanceSetting;
   biometricLock: BiometricLock;
   positionSharing: PositionSharing;
   queryClient: QueryClient;
-  safetyDrafts: SafetyDrafts;
   session: Session;
   /** Loads the saved session and its user's saved data. It can be called more than once. */
   restore(): Promise<void>;
@@ -50,16 +46,10 @@ export function createAppServices({ device, apiUrl }: AppDependencies): AppServi
   return {
     ...syncServices,
     apiUrl,
-    appearance: createAppearanceSetting(device.storage),
     biometricLock,
     device,
     positionSharing: createPositionSharing({ device, queryClient, session, ...syncServices }),
     queryClient,
-    safetyDrafts: createSafetyDrafts({
-      device,
-      queue: syncServices.queue,
-      getOwnerId: () => session.getUserId() ?? null,
-    }),
     session,
     restore: () => session.restore().then(waitForSavedQueries),
   };

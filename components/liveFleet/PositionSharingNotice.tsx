@@ -1,4 +1,5 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { ActionButton } from '../ui/ActionButton';
@@ -7,7 +8,7 @@ import { FlagStrip } from '../ui/FlagStrip';
 /** Tells a driver with a job in progress whether dispatch can see where they are. */
 export function PositionSharingNotice(): ReactElement | null {
   const { device, positionSharing } = useServices();
-  const status = useSyncExternalStore(positionSharing.subscribe, positionSharing.get);
+  const status = useStore(positionSharing);
 
   if (status === 'off') {
     return null;

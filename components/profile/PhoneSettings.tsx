@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useAppearance } from '../../hooks/useAppearance';
 import { useBiometricUnlock } from '../../hooks/useBiometricUnlock';
-import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Panel } from '../ui/Panel';
 import { Separator } from '../ui/Separator';
@@ -15,7 +15,7 @@ const APPEARANCE_OPTIONS = [
 ] as const;
 
 export function PhoneSettings(): ReactElement {
-  const services = useServices();
+  const stores = useStores();
   const appearance = useAppearance();
   const { method, preference, enable, disable } = useBiometricUnlock();
   const isUnlockOn = preference === 'enabled';
@@ -38,7 +38,7 @@ export function PhoneSettings(): ReactElement {
         isSingleChoice
         options={APPEARANCE_OPTIONS}
         values={[appearance]}
-        onToggle={services.appearance.set}
+        onToggle={stores.appearance.setState}
       />
     </Panel>
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { usePermission } from '../../hooks/usePermission';
 import { useAddLibraryPhotos, useSafetyDraft } from '../../hooks/useSafetyDraft';
 import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
 import type { SafetyCategory } from '../../services/api/generated';
 import { MAX_SAFETY_PHOTO_COUNT } from '../../services/api/generated/rules';
 import { getPhotoSource } from '../../services/queue/photoFiles';
@@ -19,7 +20,8 @@ import { showErrorToast } from '../ui/toast';
 
 export function DraftPhotosSection({ category }: { category: SafetyCategory }): ReactElement {
   const router = useRouter();
-  const { device, safetyDrafts } = useServices();
+  const { device } = useServices();
+  const { safetyDrafts } = useStores();
   const locationPermission = usePermission(device.location.permission);
   const libraryImport = useAddLibraryPhotos(category);
   const photos = useSafetyDraft(category)?.photos ?? [];

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { SAFETY_CATEGORY_APPEARANCES } from '../../constants/safety';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useSafetyCategoryParam, useSafetyDraft } from '../../hooks/useSafetyDraft';
-import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
 import { MAX_SAFETY_PHOTO_COUNT } from '../../services/api/generated/rules';
 import { PhotoCamera } from '../camera/PhotoCamera';
 
 export function SafetyCameraScreen(): ReactElement {
-  const { safetyDrafts } = useServices();
+  const { safetyDrafts } = useStores();
   const goBack = useGoBack();
   const category = useSafetyCategoryParam() ?? 'incident';
   const draft = useSafetyDraft(category);

@@ -5,7 +5,7 @@ import { SAFETY_CATEGORY_APPEARANCES } from '../../constants/safety';
 import { spacing } from '../../constants/theme';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
 import type { SafetyCategory } from '../../services/api/generated';
 import { listShownQuestions } from '../../utils/safetyAnswers';
 import { formatInvalidQuestions } from '../../utils/safetyLabels';
@@ -26,7 +26,7 @@ import { useSafetyReportForm } from './useSafetyReportForm';
 
 /** Every change is saved to the category's draft, so leaving the screen needs no confirmation. */
 export function SafetyReportForm({ category }: { category: SafetyCategory }): ReactElement {
-  const { safetyDrafts } = useServices();
+  const { safetyDrafts } = useStores();
   const navigation = useNavigation();
   const goBack = useGoBack();
   const isOnline = useIsOnline();

@@ -3,7 +3,7 @@ import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 
 import { useJobInProgress } from '../../hooks/useJobInProgress';
 import { useSafetyDraft } from '../../hooks/useSafetyDraft';
-import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
 import type { SafetyCategory } from '../../services/api/generated';
 import type { QueuedJob } from '../../services/queue/queueItem';
 import {
@@ -30,7 +30,7 @@ export function useSafetyReportForm(
   category: SafetyCategory,
   onQueued: () => void,
 ): SafetyReportFormState {
-  const { safetyDrafts } = useServices();
+  const { safetyDrafts } = useStores();
   const draft = useSafetyDraft(category);
   const job = useJobInProgress();
   const currentJob = job ? { id: job.id, ticketNumber: job.ticketNumber } : null;

@@ -4,24 +4,29 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ServicesContext } from '../../hooks/useServices';
+import { StoresContext } from '../../hooks/useStores';
 import type { AppServices } from '../../services/createAppServices';
+import type { AppStores } from '../../store/createAppStores';
 import { StartupGate } from './StartupGate';
 
 interface AppProvidersProps {
   services: AppServices;
+  stores: AppStores;
   children: ReactNode;
 }
 
-export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
+export function AppProviders({ services, stores, children }: AppProvidersProps): ReactElement {
   return (
     <ServicesContext value={services}>
-      <QueryClientProvider client={services.queryClient}>
-        <GestureHandlerRootView>
-          <KeyboardProvider>
-            <StartupGate>{children}</StartupGate>
-          </KeyboardProvider>
-        </GestureHandlerRootView>
-      </QueryClientProvider>
+      <StoresContext value={stores}>
+        <QueryClientProvider client={services.queryClient}>
+          <GestureHandlerRootView>
+            <KeyboardProvider>
+              <StartupGate>{children}</StartupGate>
+            </KeyboardProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
+      </StoresContext>
     </ServicesContext>
   );
 }

@@ -7,7 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { floatingShadow, radii, sizes, spacing, type Tone } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
 import { Notice } from './Notice';
-import { toastRequests } from './toast';
+import { lastToastRequest } from './toast';
 
 const TOAST_DURATIONS_MS = { success: 2500, error: 5000 };
 
@@ -34,7 +34,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 
   useEffect(
     () =>
-      toastRequests.subscribe(({ type, title, message }) => {
+      lastToastRequest.subscribe((request) => {
+        if (request === null) {
+          return;
+        }
+        const { type, title, message } = request;
         Toast.show({
           type,
           text1: title,

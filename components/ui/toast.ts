@@ -1,4 +1,4 @@
-import { createEmitter } from '../../utils/emitter';
+import { createStore } from 'zustand/vanilla';
 
 export interface ToastRequest {
   type: 'success' | 'error';
@@ -7,12 +7,12 @@ export interface ToastRequest {
 }
 
 /** `OverlayHost` shows each request, with a haptic and a screen reader announcement. */
-export const toastRequests = createEmitter<ToastRequest>();
+export const lastToastRequest = createStore<ToastRequest | null>(() => null);
 
 export function showSuccessToast(title: string, message?: string): void {
-  toastRequests.emit({ type: 'success', title, message });
+  lastToastRequest.setState({ type: 'success', title, message });
 }
 
 export function showErrorToast(title: string, message?: string): void {
-  toastRequests.emit({ type: 'error', title, message });
+  lastToastRequest.setState({ type: 'error', title, message });
 }

@@ -5,7 +5,7 @@ import { STORAGE_FULL_MESSAGE } from '../../constants/errorMessages/uploads';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useJobWaybills } from '../../hooks/useJobWaybills';
 import { useWaybillDraft } from '../../hooks/useQueue';
-import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
 import type { JobDetail } from '../../services/api/generated';
 import {
   MAX_WAYBILL_PHOTO_COUNT,
@@ -21,7 +21,7 @@ const RETAKE_HINT = 'This starts a new waybill.\nPhotograph every page again.';
 const SOFT_CAP_WARNING = `More than ${WAYBILL_PHOTO_SOFT_CAP} photos will be slow to send.`;
 
 function WaybillCamera({ job }: { job: JobDetail }): ReactElement {
-  const { waybillDrafts } = useServices();
+  const { waybillDrafts } = useStores();
   const router = useRouter();
   const goBack = useGoBack();
   const photos = useWaybillDraft(job.id)?.photos ?? [];

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import type { WaybillDraft } from '../../services/queue/createWaybillDrafts';
+import type { WaybillDraft } from '../../store/createWaybillDrafts';
 import { formatCount } from '../../utils/text';
 import { SharePhotosSheet } from '../queue/SharePhotosSheet';
 import { ListRow } from '../ui/ListRow';

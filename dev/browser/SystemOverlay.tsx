@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { StatusBarClock } from './StatusBarClock';
 import { visibleBanner } from './systemBanner';
@@ -8,10 +9,10 @@ const ICON_URI = Asset.fromModule(require('../../assets/icon.png')).uri;
 
 /** What the phone draws over the app: its status bar, home indicator and banners. */
 export function SystemOverlay(): ReactElement {
-  const banner = useSyncExternalStore(visibleBanner.subscribe, visibleBanner.get);
+  const banner = useStore(visibleBanner);
 
   function handleBannerPress(): void {
-    visibleBanner.set(null);
+    visibleBanner.setState(null);
     banner?.onPress?.();
   }
 

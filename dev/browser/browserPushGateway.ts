@@ -18,7 +18,7 @@ export function createBrowserPushGateway(): FakePushGateway {
     const addedMessage = messages[shownCount];
     shownCount = messages.length;
     if (addedMessage === undefined) {
-      visibleBanner.set(null);
+      visibleBanner.setState(null);
     } else {
       showSystemBanner({ ...addedMessage, onPress: () => push.tapMessage(addedMessage) });
     }

@@ -1,4 +1,4 @@
-import { createObservableValue } from '../../utils/observableValue';
+import { createStore } from 'zustand/vanilla';
 
 const BANNER_DURATION_MS = 5000;
 
@@ -8,13 +8,13 @@ export interface SystemBanner {
   onPress?(): void;
 }
 
-export const visibleBanner = createObservableValue<SystemBanner | null>(null);
+export const visibleBanner = createStore<SystemBanner | null>(() => null);
 
 export function showSystemBanner(banner: SystemBanner): void {
-  visibleBanner.set(banner);
+  visibleBanner.setState(banner, true);
   setTimeout(() => {
-    if (visibleBanner.get() === banner) {
-      visibleBanner.set(null);
+    if (visibleBanner.getState() === banner) {
+      visibleBanner.setState(null);
     }
   }, BANNER_DURATION_MS);
 }

@@ -1,4 +1,5 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import type { DeviceSettings } from './deviceControls';
 import { deviceSettings, updateDeviceSettings } from './deviceSettingsStore';
@@ -14,7 +15,7 @@ export function SettingSelect<Key extends keyof DeviceSettings>({
   settingKey,
   valuesByLabel,
 }: SettingSelectProps<Key>): ReactElement {
-  const settings = useSyncExternalStore(deviceSettings.subscribe, deviceSettings.get);
+  const settings = useStore(deviceSettings);
   return (
     <label>
       {label}

@@ -7,7 +7,7 @@ function watchSetting<Key extends keyof DeviceSettings>(
   key: Key,
   apply: (value: DeviceSettings[Key]) => void,
 ): void {
-  let appliedValue = deviceSettings.get()[key];
+  let appliedValue = deviceSettings.getState()[key];
   apply(appliedValue);
   deviceSettings.subscribe((settings) => {
     if (JSON.stringify(settings[key]) !== JSON.stringify(appliedValue)) {
@@ -37,7 +37,7 @@ export function connectDeviceSettings(device: FakeDevice): void {
       // On a phone, the user leaves the app for Settings and comes back.
       appState.setActive(false);
       permission.setStatus(status);
-      appState.setActive(!deviceSettings.get().isInBackground);
+      appState.setActive(!deviceSettings.getState().isInBackground);
     });
   }
 }

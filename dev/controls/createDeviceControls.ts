@@ -14,7 +14,7 @@ export function createDeviceControls(push: FakePushGateway, session: Session): D
       }
       await session.signIn({ email, password });
     },
-    listNotifications: push.shownMessages.get,
+    listNotifications: push.shownMessages.getState,
     tapNotification: push.tapMessage,
     launchFromNotification: launchFromMessage,
   };

@@ -1,4 +1,5 @@
-import { createObservableValue } from '../../utils/observableValue';
+import { createStore } from 'zustand/vanilla';
+
 import { DEFAULT_POSITION } from '../standIns/fakeLocation';
 import type { DeviceSettings } from './deviceControls';
 
@@ -18,17 +19,17 @@ function loadSettings(): DeviceSettings {
   return { ...DEFAULT_SETTINGS, ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') };
 }
 
-export const deviceSettings = createObservableValue(loadSettings());
+export const deviceSettings = createStore(loadSettings);
 
 export function updateDeviceSettings(changes: Partial<DeviceSettings>): void {
-  const settings = { ...deviceSettings.get(), ...changes };
+  const settings = { ...deviceSettings.getState(), ...changes };
   localStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
-  deviceSettings.set(settings);
+  deviceSettings.setState(settings);
 }
 
 // The panel and the app are separate documents. This event carries a change to the other one.
 window.addEventListener('storage', ({ key }) => {
   if (key === STORAGE_KEY) {
-    deviceSettings.set(loadSettings());
+    deviceSettings.setState(loadSettings());
   }
 });

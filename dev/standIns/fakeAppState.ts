@@ -1,15 +1,16 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { AppStateMonitor } from '../../services/device/appState';
-import { createObservableValue } from '../../utils/observableValue';
 
 export interface FakeAppState extends AppStateMonitor {
   setActive(isActive: boolean): void;
 }
 
 export function createFakeAppState({ isActive = true } = {}): FakeAppState {
-  const activeState = createObservableValue(isActive);
+  const activeState = createStore(() => isActive);
   return {
-    isActive: activeState.get,
+    isActive: activeState.getState,
     subscribe: activeState.subscribe,
-    setActive: activeState.set,
+    setActive: activeState.setState,
   };
 }

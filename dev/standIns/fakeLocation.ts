@@ -1,6 +1,7 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { LocationProvider, TrackingHandler } from '../../services/device/location';
 import type { Coordinates } from '../../utils/coordinates';
-import { createEmitter } from '../../utils/emitter';
 import {
   createFakePermission,
   type FakePermission,
@@ -24,8 +25,8 @@ export interface FakeLocation extends LocationProvider {
 
 export function createFakeLocation(options: FakeLocationOptions = {}): FakeLocation {
   const permission = createFakePermission(options);
-  const movements = createEmitter<Coordinates>();
-  let { position = DEFAULT_POSITION } = options;
+  const { position: initialPosition = DEFAULT_POSITION } = options;
+  const position = createStore(() => initialPosition);
   let isTracking = false;
   let trackingHandler: TrackingHandler | undefined;
 
@@ -35,12 +36,15 @@ export function createFakeLocation(options: FakeLocationOptions = {}): FakeLocat
 
   return {
     permission,
-    getCurrentPosition: async () => ((await isGranted()) ? position : null),
+    getCurrentPosition: async () => ((await isGranted()) ? position.getState() : null),
     watchPosition(listener) {
-      if (position !== null) {
-        listener(position);
+      function reportFix(fix: Coordinates | null): void {
+        if (fix !== null) {
+          listener(fix);
+        }
       }
-      return movements.subscribe(listener);
+      reportFix(position.getState());
+      return position.subscribe(reportFix);
     },
     async startTracking() {
       if (!(await isGranted())) {
@@ -55,12 +59,8 @@ export function createFakeLocation(options: FakeLocationOptions = {}): FakeLocat
       trackingHandler = handler;
     },
     async setPosition(nextPosition) {
-      position = nextPosition;
-      if (nextPosition === null) {
-        return;
-      }
-      movements.emit(nextPosition);
-      if (isTracking) {
+      position.setState(nextPosition);
+      if (nextPosition !== null && isTracking) {
         await trackingHandler?.(nextPosition);
       }
     },

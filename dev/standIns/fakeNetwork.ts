@@ -1,7 +1,8 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
+import { createStore } from 'zustand/vanilla';
 
 import type { Network } from '../../services/device/network';
-import { createObservableValue } from '../../utils/observableValue';
+import type { Unsubscribe } from '../../services/device/subscription';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 
@@ -26,16 +27,19 @@ export function createFakeNetwork({
   httpAdapter = failRequest,
   openSocket = openSilentSocket,
 }: FakeNetworkOptions = {}): FakeNetwork {
-  const onlineState = createObservableValue(isOnline);
+  const onlineState = createStore(() => isOnline);
+
+  const onDisconnect = (listener: () => void): Unsubscribe =>
+    onlineState.subscribe((isNowOnline) => !isNowOnline && listener());
 
   const sendWhileOnline: AxiosAdapter = async (config) => {
-    if (!onlineState.get()) {
+    if (!onlineState.getState()) {
       return failRequest(config);
     }
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     config.signal?.addEventListener?.('abort', abortRequest);
-    const unsubscribe = onlineState.subscribe(abortRequest);
+    const unsubscribe = onDisconnect(abortRequest);
     try {
       return await httpAdapter({ ...config, signal: controller.signal });
     } catch (error) {
@@ -47,11 +51,11 @@ export function createFakeNetwork({
   };
 
   const openSocketWhileOnline: Network['openSocket'] = (url, listeners) => {
-    if (!onlineState.get()) {
+    if (!onlineState.getState()) {
       const timer = setTimeout(() => listeners.onClose(ABNORMAL_CLOSE_CODE));
       return { send() {}, close: () => clearTimeout(timer) };
     }
-    const unsubscribe = onlineState.subscribe(() => {
+    const unsubscribe = onDisconnect(() => {
       socket.close();
       handleClose(ABNORMAL_CLOSE_CODE);
     });
@@ -70,9 +74,9 @@ export function createFakeNetwork({
   };
 
   return {
-    isOnline: onlineState.get,
+    isOnline: onlineState.getState,
     subscribe: onlineState.subscribe,
-    setOnline: onlineState.set,
+    setOnline: onlineState.setState,
     httpAdapter: sendWhileOnline,
     openSocket: openSocketWhileOnline,
   };

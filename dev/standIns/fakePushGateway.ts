@@ -1,7 +1,8 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { PushGateway, PushMessage } from '../../services/device/pushGateway';
-import { createTapEmitter } from '../../services/device/tapEmitter';
-import { createEmitter } from '../../utils/emitter';
-import { createObservableValue, type ObservableValue } from '../../utils/observableValue';
+import { createPushEvents } from '../../services/device/pushEvents';
+import type { ReadonlyStore } from '../../utils/readonlyStore';
 import {
   createFakePermission,
   type FakePermission,
@@ -11,16 +12,15 @@ import {
 export interface FakePushGateway extends PushGateway {
   permission: FakePermission;
   /** The phone's notification list, oldest first. */
-  shownMessages: ObservableValue<PushMessage[]>;
+  shownMessages: ReadonlyStore<PushMessage[]>;
   /** A call made before the app renders is the tap that launched it. */
   tapMessage(message: PushMessage): void;
 }
 
 export function createFakePushGateway(options: FakePermissionOptions = {}): FakePushGateway {
   const permission = createFakePermission(options);
-  const receipts = createEmitter<PushMessage>();
-  const taps = createTapEmitter();
-  const shownMessages = createObservableValue<PushMessage[]>([]);
+  const events = createPushEvents();
+  const shownMessages = createStore<PushMessage[]>(() => []);
 
   return {
     permission,
@@ -28,17 +28,17 @@ export function createFakePushGateway(options: FakePermissionOptions = {}): Fake
     register: permission.request,
     getPermissionStatus: permission.getStatus,
     async show(message) {
-      receipts.emit(message);
+      events.reportReceipt(message);
       if ((await permission.getStatus()) === 'granted') {
-        shownMessages.set([...shownMessages.get(), message]);
+        shownMessages.setState((messages) => [...messages, message], true);
       }
     },
-    onReceive: receipts.subscribe,
-    onTap: taps.subscribe,
-    dismissAll: async () => shownMessages.set([]),
+    onReceive: events.onReceive,
+    onTap: events.onTap,
+    dismissAll: async () => shownMessages.setState([], true),
     tapMessage(message) {
-      shownMessages.set(shownMessages.get().filter(({ id }) => id !== message.id));
-      taps.emit(message);
+      shownMessages.setState((messages) => messages.filter(({ id }) => id !== message.id), true);
+      events.reportTap(message);
     },
   };
 }

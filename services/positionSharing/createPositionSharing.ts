@@ -1,5 +1,7 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Coordinates } from '../../utils/coordinates';
-import { createObservableValue, type ObservableValue } from '../../utils/observableValue';
+import type { ReadonlyStore } from '../../utils/readonlyStore';
 import { createSerialRunner } from '../../utils/serialRunner';
 import { hasErrorCode, hasErrorStatus } from '../api/apiError';
 import { updatePosition } from '../api/generated';
@@ -9,7 +11,7 @@ import { watchJobInProgress, type JobSources } from './watchJobInProgress';
 /** `blocked`: a job is in progress, but the permission is missing or location is switched off. */
 export type SharingStatus = 'off' | 'sharing' | 'blocked';
 
-export type PositionSharing = Omit<ObservableValue<SharingStatus>, 'set'>;
+export type PositionSharing = ReadonlyStore<SharingStatus>;
 
 interface PositionSharingDependencies extends JobSources {
   device: DeviceServices;
@@ -21,13 +23,13 @@ export function createPositionSharing(dependencies: PositionSharingDependencies)
   const { device, queryClient, session, sync } = dependencies;
   const { appState, location } = device;
   const hasJobInProgress = watchJobInProgress(dependencies);
-  const status = createObservableValue<SharingStatus>('off');
+  const status = createStore<SharingStatus>(() => 'off');
   const runSerially = createSerialRunner();
   // Closing Android's prompt counts as a return to the foreground, which must not prompt again.
   let hasPrompted = false;
 
   async function sharePosition(position: Coordinates | null): Promise<void> {
-    if (position === null || !hasJobInProgress.get()) {
+    if (position === null || !hasJobInProgress.getState()) {
       return;
     }
     try {
@@ -51,16 +53,16 @@ export function createPositionSharing(dependencies: PositionSharingDependencies)
       await location.permission.request();
     }
     await location.startTracking();
-    status.set('sharing');
+    status.setState('sharing');
     void location.getCurrentPosition().then(sharePosition);
   }
 
   async function updateTracking(): Promise<void> {
-    if (hasJobInProgress.get() === false) {
-      status.set('off');
+    if (hasJobInProgress.getState() === false) {
+      status.setState('off');
       await location.stopTracking();
-    } else if (hasJobInProgress.get() && appState.isActive()) {
-      await startSharing().catch(() => status.set('blocked'));
+    } else if (hasJobInProgress.getState() && appState.isActive()) {
+      await startSharing().catch(() => status.setState('blocked'));
     }
   }
 
@@ -68,5 +70,5 @@ export function createPositionSharing(dependencies: PositionSharingDependencies)
   hasJobInProgress.subscribe(() => void runSerially(updateTracking));
   appState.subscribe(() => void runSerially(updateTracking));
 
-  return { get: status.get, subscribe: status.subscribe };
+  return status;
 }

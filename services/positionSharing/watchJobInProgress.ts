@@ -1,6 +1,7 @@
 import { hashKey, type QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
 
-import { createObservableValue, type ObservableValue } from '../../utils/observableValue';
+import type { ReadonlyStore } from '../../utils/readonlyStore';
 import { unfinishedJobsQuery } from '../queries/jobs';
 import { applyQueuedItems } from '../queue/applyQueuedItems';
 import type { Queue } from '../queue/createQueue';
@@ -28,9 +29,9 @@ function hasJobInProgress({ queryClient, queue, session }: JobSources): boolean 
 }
 
 /** A queued accept or signature counts at once, so the value is right with no signal too. */
-export function watchJobInProgress(sources: JobSources): ObservableValue<boolean | null> {
-  const value = createObservableValue<boolean | null>(null);
-  const updateValue = (): void => value.set(hasJobInProgress(sources));
+export function watchJobInProgress(sources: JobSources): ReadonlyStore<boolean | null> {
+  const value = createStore<boolean | null>(() => null);
+  const updateValue = (): void => value.setState(hasJobInProgress(sources));
   sources.session.subscribe(updateValue);
   sources.queue.subscribe(updateValue);
   sources.queryClient.getQueryCache().subscribe(({ query }) => {

@@ -1,4 +1,5 @@
-import { createObservableValue } from '../../utils/observableValue';
+import { createStore } from 'zustand/vanilla';
+
 import type {
   ClientMessage,
   NotificationEvent,
@@ -53,7 +54,7 @@ export function createRealtime({
   onReady,
   onEvent,
 }: RealtimeDependencies): Realtime {
-  const isLive = createObservableValue(false);
+  const isLive = createStore(() => false);
   let socket: SocketConnection | undefined;
   // Only one wait applies at a time: for a response, for the next ping, or to reconnect.
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -87,7 +88,7 @@ export function createRealtime({
       sendMessage({ type: 'pong' });
     } else if (message.type === 'ready') {
       failureCount = 0;
-      isLive.set(true);
+      isLive.setState(true);
       onReady();
     }
   }
@@ -130,7 +131,7 @@ export function createRealtime({
     clearTimeout(timer);
     socket?.close();
     socket = undefined;
-    isLive.set(false);
+    isLive.setState(false);
   }
 
   function scheduleReconnect(): void {
@@ -139,5 +140,5 @@ export function createRealtime({
     failureCount += 1;
   }
 
-  return { isLive: isLive.get, subscribe: isLive.subscribe, connect, disconnect };
+  return { isLive: isLive.getState, subscribe: isLive.subscribe, connect, disconnect };
 }

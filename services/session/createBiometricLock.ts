@@ -1,20 +1,21 @@
-import { createEmitter } from '../../utils/emitter';
+import { createStore } from 'zustand/vanilla';
+
+import type { ReadonlyStore } from '../../utils/readonlyStore';
 import type { Biometrics } from '../device/biometrics';
 import type { KeyValueStorage } from '../device/keyValueStorage';
-import type { Unsubscribe } from '../device/subscription';
 
 const MAX_FAILED_PROMPTS = 3;
+const PREFERENCES_KEY = 'biometricLock.preferences';
 const FAILURE_COUNT_KEY = 'biometricLock.failureCount';
 
 export type BiometricPreference = 'enabled' | 'disabled' | 'undecided';
+type PreferencesByUserId = Partial<Record<string, BiometricPreference>>;
 export type UnlockResult = 'success' | 'failed' | 'cancelled' | 'passwordRequired';
 
 /** This phone's biometric unlock: each user's choice, and the count of failed prompts. */
 export interface BiometricLock {
-  getPreference(userId: string): BiometricPreference;
+  preferences: ReadonlyStore<PreferencesByUserId>;
   setPreference(userId: string, preference: BiometricPreference): void;
-  /** The listener is called when a preference changes. */
-  subscribe(listener: () => void): Unsubscribe;
   authenticate(): Promise<UnlockResult>;
   resetFailureCount(): void;
 }
@@ -23,8 +24,9 @@ export function createBiometricLock(
   biometrics: Biometrics,
   storage: KeyValueStorage,
 ): BiometricLock {
-  const preferenceChanges = createEmitter();
-  const getPreferenceKey = (userId: string): string => `biometricLock.preference.${userId}`;
+  const preferences = createStore<PreferencesByUserId>(() =>
+    JSON.parse(storage.getString(PREFERENCES_KEY) ?? '{}'),
+  );
   // The count is stored, so that restarting the app does not grant more attempts.
   const getFailureCount = (): number => Number(storage.getString(FAILURE_COUNT_KEY));
   const hasAttemptsLeft = (): boolean => getFailureCount() < MAX_FAILED_PROMPTS;
@@ -44,13 +46,12 @@ export function createBiometricLock(
   }
 
   return {
-    getPreference: (userId) =>
-      (storage.getString(getPreferenceKey(userId)) ?? 'undecided') as BiometricPreference,
+    preferences,
     setPreference(userId, preference) {
-      storage.setString(getPreferenceKey(userId), preference);
-      preferenceChanges.emit();
+      const nextPreferences = { ...preferences.getState(), [userId]: preference };
+      storage.setString(PREFERENCES_KEY, JSON.stringify(nextPreferences));
+      preferences.setState(nextPreferences);
     },
-    subscribe: preferenceChanges.subscribe,
     authenticate,
     resetFailureCount: () => storage.remove(FAILURE_COUNT_KEY),
   };

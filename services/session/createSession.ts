@@ -1,5 +1,7 @@
+import { createStore } from 'zustand/vanilla';
+
 import { getAccessLevel, type AccessLevel } from '../../utils/access';
-import { createObservableValue } from '../../utils/observableValue';
+import type { ReadonlyStore } from '../../utils/readonlyStore';
 import { ApiError, hasErrorStatus } from '../api/apiError';
 import type { ApiCredentials } from '../api/createApiClient';
 import * as api from '../api/generated';
@@ -10,7 +12,6 @@ import type {
   UserResponse,
 } from '../api/generated';
 import type { SecureStore } from '../device/secureStore';
-import type { Unsubscribe } from '../device/subscription';
 import type { BiometricLock } from './createBiometricLock';
 import { createSessionRecord, createSessionRecordStore, type SessionRecord } from './sessionRecord';
 
@@ -22,9 +23,7 @@ export interface SessionState {
   accessToken: string | null;
 }
 
-export interface Session extends ApiCredentials {
-  getState(): SessionState;
-  subscribe(listener: (state: SessionState) => void): Unsubscribe;
+export interface Session extends ApiCredentials, ReadonlyStore<SessionState> {
   /** Loads the saved session, with no network. Rejects while the secure store is unreadable. */
   restore(): Promise<void>;
   signIn(credentials: SignInRequest): Promise<void>;
@@ -52,7 +51,7 @@ function buildState(record: SessionRecord | null, isLocked: boolean): SessionSta
 
 export function createSession(secureStore: SecureStore, biometricLock: BiometricLock): Session {
   const recordStore = createSessionRecordStore(secureStore);
-  const state = createObservableValue<SessionState>({ status: 'loading', ...ANONYMOUS_STATE });
+  const state = createStore<SessionState>(() => ({ status: 'loading', ...ANONYMOUS_STATE }));
   let record: SessionRecord | null = null;
   let isLocked = false;
   let isChangingPassword = false;
@@ -67,17 +66,18 @@ export function createSession(secureStore: SecureStore, biometricLock: Biometric
 
   function saveRecord(nextRecord: SessionRecord | null): Promise<void> {
     record = nextRecord;
-    state.set(buildState(record, isLocked));
+    state.setState(buildState(record, isLocked));
     return recordStore.write(record);
   }
 
   async function restore(): Promise<void> {
-    const isLoading = (): boolean => state.get().status === 'loading';
+    const isLoading = (): boolean => state.getState().status === 'loading';
     const savedRecord = isLoading() ? await recordStore.read() : null;
     if (isLoading()) {
       record = savedRecord;
-      isLocked = record !== null && biometricLock.getPreference(record.user.id) === 'enabled';
-      state.set(buildState(record, isLocked));
+      isLocked =
+        record !== null && biometricLock.preferences.getState()[record.user.id] === 'enabled';
+      state.setState(buildState(record, isLocked));
     }
   }
 
@@ -156,7 +156,8 @@ export function createSession(secureStore: SecureStore, biometricLock: Biometric
   }
 
   return {
-    getState: state.get,
+    getState: state.getState,
+    getInitialState: state.getInitialState,
     subscribe: state.subscribe,
     getUserId: () => record?.user.id,
     getAccessToken,
@@ -169,7 +170,7 @@ export function createSession(secureStore: SecureStore, biometricLock: Biometric
     signIn: async (credentials) => adopt(await api.signIn(credentials, { isAnonymous: true })),
     unlock() {
       clearLock();
-      state.set(buildState(record, isLocked));
+      state.setState(buildState(record, isLocked));
     },
     signOut() {
       revokeRefreshToken();

@@ -4,7 +4,6 @@ import type { DeviceServices } from '../device/deviceServices';
 import { createPush } from '../push/createPush';
 import { dropOlderNotificationPages } from '../queries/notifications';
 import { createQueue, type Queue } from '../queue/createQueue';
-import { createWaybillDrafts, type WaybillDrafts } from '../queue/createWaybillDrafts';
 import { buildRejectionMessage } from '../queue/describeQueueItem';
 import type { QueueItem, QueueItemKind } from '../queue/queueItem';
 import { createQueryInvalidator } from '../realtime/createQueryInvalidator';
@@ -31,7 +30,6 @@ interface SyncDependencies {
 
 export interface SyncServices {
   queue: Queue;
-  waybillDrafts: WaybillDrafts;
   realtime: Pick<Realtime, 'isLive' | 'subscribe'>;
   sync: {
     /** Sends the queue and fetches missed notifications. For background tasks; it never rejects. */
@@ -141,7 +139,6 @@ export function createSync({
 
   return {
     queue,
-    waybillDrafts: createWaybillDrafts({ storage, files, queue, getOwnerId: getUserId }),
     realtime,
     sync: {
       run,

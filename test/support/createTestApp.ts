@@ -2,6 +2,7 @@ import { createFakeDevice, type FakeDevice } from '../../dev/standIns/createFake
 import { createFakeNetwork, type FakeNetworkOptions } from '../../dev/standIns/fakeNetwork';
 import type { UserResponse } from '../../services/api/generated';
 import { createAppServices, type AppServices } from '../../services/createAppServices';
+import { createAppStores, type AppStores } from '../../store/createAppStores';
 import { buildCompany, buildSession, buildUser } from './accounts';
 import { buildPage, createFakeApi, NO_CONTENT, type FakeApi, type FakeHandler } from './fakeApi';
 
@@ -22,16 +23,17 @@ export interface TestApp {
   api: FakeApi;
   device: FakeDevice;
   services: AppServices;
+  stores: AppStores;
 }
 
 let runningServices: AppServices | undefined;
 
 afterEach(() => runningServices?.sync.dispose());
 
-function launchServices(device: FakeDevice): AppServices {
+function launchApp(api: FakeApi, device: FakeDevice): TestApp {
   runningServices?.sync.dispose();
   runningServices = createAppServices({ device, apiUrl: API_URL });
-  return runningServices;
+  return { api, device, services: runningServices, stores: createAppStores(runningServices) };
 }
 
 /** Builds the real services on a fake device and a fake API, without rendering. */
@@ -54,15 +56,15 @@ export async function createTestApp({
   });
   const network = createFakeNetwork({ isOnline, openSocket, httpAdapter: api.httpAdapter });
   const device = createFakeDevice({ ...deviceOverrides, network });
-  const services = launchServices(device);
+  const app = launchApp(api, device);
   if (userOverrides !== null) {
-    await services.session.adopt(buildSession(user));
+    await app.services.session.adopt(buildSession(user));
   }
-  await services.restore();
-  return { api, device, services };
+  await app.services.restore();
+  return app;
 }
 
 /** New services on the same device and API, as at the next launch. Nothing is restored yet. */
 export function restartTestApp({ api, device }: TestApp): TestApp {
-  return { api, device, services: launchServices(device) };
+  return launchApp(api, device);
 }

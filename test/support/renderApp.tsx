@@ -11,7 +11,11 @@ export interface RenderedApp extends TestApp {
 export async function renderTestApp(app: TestApp, path = '/'): Promise<RenderedApp> {
   const rendering = renderRouter('./app', {
     initialUrl: path,
-    wrapper: ({ children }) => <AppProviders services={app.services}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <AppProviders services={app.services} stores={app.stores}>
+        {children}
+      </AppProviders>
+    ),
   });
   await rendering;
   return { ...app, getPathname: rendering.getPathname };

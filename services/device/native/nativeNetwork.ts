@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { getAdapter } from 'axios';
+import { createStore } from 'zustand/vanilla';
 
-import { createObservableValue } from '../../../utils/observableValue';
 import type { AppStateMonitor } from '../appState';
 import type { Network } from '../network';
 import { openWebSocket } from '../openWebSocket';
@@ -25,10 +25,10 @@ export function createNativeNetwork(apiUrl: string, appState: AppStateMonitor): 
     useNativeReachability: false,
   });
 
-  const onlineState = createObservableValue(true);
+  const onlineState = createStore(() => true);
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
     // Both are null while unknown.
-    onlineState.set(isConnected !== false && isInternetReachable !== false),
+    onlineState.setState(isConnected !== false && isInternetReachable !== false),
   );
   appState.subscribe((isActive) => {
     if (isActive) {
@@ -37,7 +37,7 @@ export function createNativeNetwork(apiUrl: string, appState: AppStateMonitor): 
   });
 
   return {
-    isOnline: onlineState.get,
+    isOnline: onlineState.getState,
     subscribe: onlineState.subscribe,
     refreshState: NetInfo.refresh,
     // Expo's `fetch` rejects `{ uri }` parts and reports no upload progress.

@@ -1,10 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { createEmitter } from '../../../utils/emitter';
 import type { KeyValueStorage } from '../keyValueStorage';
 import type { PushGateway, PushMessage } from '../pushGateway';
-import { createTapEmitter } from '../tapEmitter';
+import { createPushEvents } from '../pushEvents';
 import { createExpoPermission } from './expoPermission';
 
 const CHANNEL_ID = 'dispatch';
@@ -24,8 +23,7 @@ export function createNativePushGateway(storage: KeyValueStorage): PushGateway {
     Notifications.getPermissionsAsync,
     Notifications.requestPermissionsAsync,
   );
-  const receipts = createEmitter<PushMessage>();
-  const taps = createTapEmitter();
+  const events = createPushEvents();
 
   function handleTap(response: Notifications.NotificationResponse): void {
     const message = readMessage(response.notification.request);
@@ -33,7 +31,7 @@ export function createNativePushGateway(storage: KeyValueStorage): PushGateway {
     // The launching tap can also reach the listener, and Android replays it from Recents.
     if (storage.getString(LAST_TAPPED_ID_KEY) !== message.id) {
       storage.setString(LAST_TAPPED_ID_KEY, message.id);
-      taps.emit(message);
+      events.reportTap(message);
     }
   }
 
@@ -65,7 +63,7 @@ export function createNativePushGateway(storage: KeyValueStorage): PushGateway {
     },
     getPermissionStatus: permission.getStatus,
     async show(message) {
-      receipts.emit(message);
+      events.reportReceipt(message);
       if ((await permission.getStatus()) === 'granted') {
         const { id, title, body, deepLink } = message;
         await Notifications.scheduleNotificationAsync({
@@ -75,8 +73,8 @@ export function createNativePushGateway(storage: KeyValueStorage): PushGateway {
         });
       }
     },
-    onReceive: receipts.subscribe,
-    onTap: taps.subscribe,
+    onReceive: events.onReceive,
+    onTap: events.onTap,
     dismissAll: Notifications.dismissAllNotificationsAsync,
   };
 }

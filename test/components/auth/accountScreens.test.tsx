@@ -193,7 +193,7 @@ describe('Profile', () => {
 
     await fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
 
-    expect(restartTestApp(app).services.appearance.get()).toBe('dark');
+    expect(restartTestApp(app).stores.appearance.getState()).toBe('dark');
   });
 
   test('deleting the account returns to sign-in', async () => {

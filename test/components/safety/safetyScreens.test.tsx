@@ -81,7 +81,7 @@ describe('the report form', () => {
   test('can be submitted again after the storage was full', async () => {
     jest.useFakeTimers();
     const app = await createTestApp({ isOnline: false });
-    app.services.safetyDrafts.saveAnswers('near_miss', NEAR_MISS_ANSWERS, null);
+    app.stores.safetyDrafts.saveAnswers('near_miss', NEAR_MISS_ANSWERS, null);
     await renderTestApp(app, NEAR_MISS_FORM_PATH);
     jest.spyOn(app.services.queue, 'enqueue').mockImplementationOnce(() => {
       throw new Error('Storage is full');
@@ -95,13 +95,13 @@ describe('the report form', () => {
   });
 
   test('discards the draft only after a confirmation', async () => {
-    const { services } = await renderApp({ path: NEAR_MISS_FORM_PATH });
+    const { stores } = await renderApp({ path: NEAR_MISS_FORM_PATH });
     await chooseAnswer('What kind of close call?', 'Backing');
 
     await pressButton('Discard draft');
-    expect(services.safetyDrafts.find('near_miss')).toBeDefined();
+    expect(stores.safetyDrafts.find('near_miss')).toBeDefined();
     await pressButton('Discard');
-    expect(services.safetyDrafts.find('near_miss')).toBeUndefined();
+    expect(stores.safetyDrafts.find('near_miss')).toBeUndefined();
   });
 });
 
@@ -111,8 +111,8 @@ describe('the Safety tab', () => {
       isOnline,
       handlers: { 'POST /safety-reports': buildErrorResponse(503, 'service_unavailable') },
     });
-    app.services.safetyDrafts.saveAnswers('near_miss', NEAR_MISS_ANSWERS, null);
-    await app.services.safetyDrafts.submit('near_miss');
+    app.stores.safetyDrafts.saveAnswers('near_miss', NEAR_MISS_ANSWERS, null);
+    await app.stores.safetyDrafts.submit('near_miss');
     return app;
   }
 

@@ -68,9 +68,7 @@ describe('the waybill camera', () => {
 
   it('warns past 20 photos and carries on', async () => {
     const app = await createOfflineApp();
-    (await storePhotos(app, 20)).forEach(({ id }) =>
-      app.services.waybillDrafts.addPhoto(JOB.id, id),
-    );
+    (await storePhotos(app, 20)).forEach(({ id }) => app.stores.waybillDrafts.addPhoto(JOB.id, id));
     await renderTestApp(app, '/jobs/job-1/waybill');
 
     await pressButton('Take photo');
@@ -183,7 +181,7 @@ describe('Job detail', () => {
 
   it('offers to finish photos that were never saved', async () => {
     const app = await createOfflineApp();
-    app.services.waybillDrafts.addPhoto(JOB.id, 'photo-1');
+    app.stores.waybillDrafts.addPhoto(JOB.id, 'photo-1');
     const { getPathname } = await renderTestApp(app, '/jobs/job-1');
 
     await fireEvent.press(await screen.findByText('Finish the waybill'));

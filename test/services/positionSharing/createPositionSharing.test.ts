@@ -138,12 +138,12 @@ test('sharing starts once a denied permission is granted in Settings', async () 
   const app = await startApp(CURRENT_JOB, {
     location: createFakeLocation({ permission: 'denied' }),
   });
-  expect(app.services.positionSharing.get()).toBe('blocked');
+  expect(app.services.positionSharing.getState()).toBe('blocked');
 
   app.device.location.permission.setStatus('granted');
   await reopenApp(app);
 
-  expect(app.services.positionSharing.get()).toBe('sharing');
+  expect(app.services.positionSharing.getState()).toBe('sharing');
 });
 
 test('a driver who refused the prompt is not asked on every return to the app', async () => {

@@ -17,7 +17,7 @@ async function createPushApp(inbox: NotificationResponse[] = []) {
     await flushPromises();
   }
 
-  const getShownTitles = () => app.device.push.shownMessages.get().map(({ title }) => title);
+  const getShownTitles = () => app.device.push.shownMessages.getState().map(({ title }) => title);
   return { ...app, inbox, pushOverSocket, getShownTitles };
 }
 

@@ -130,7 +130,7 @@ describe('a rejection', () => {
   it('shows its reason in a notification', async () => {
     const { app } = await rejectWaybill();
 
-    expect(app.device.push.shownMessages.get()).toMatchObject([
+    expect(app.device.push.shownMessages.getState()).toMatchObject([
       {
         title: 'Waybill for #1001 was not sent',
         body: 'The office cancelled this job.',

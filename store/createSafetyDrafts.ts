@@ -1,15 +1,15 @@
 import { v4 as createUuid } from 'uuid';
 
-import { pickShownAnswers, type SafetyAnswers } from '../../utils/safetyAnswers';
-import type { SafetyCategory } from '../api/generated';
-import { MAX_SAFETY_PHOTO_COUNT, SAFETY_CATALOG_VERSION } from '../api/generated/rules';
-import type { DeviceServices } from '../device/deviceServices';
-import type { PickedPhoto } from '../device/pickers';
-import type { Unsubscribe } from '../device/subscription';
-import type { Queue } from '../queue/createQueue';
-import { createRecordStore } from '../queue/createRecordStore';
-import { removePhotoFiles, storePhoto } from '../queue/photoFiles';
-import type { QueuedJob, QueuedSafetyPhoto } from '../queue/queueItem';
+import { pickShownAnswers, type SafetyAnswers } from '../utils/safetyAnswers';
+import type { SafetyCategory } from '../services/api/generated';
+import { MAX_SAFETY_PHOTO_COUNT, SAFETY_CATALOG_VERSION } from '../services/api/generated/rules';
+import type { DeviceServices } from '../services/device/deviceServices';
+import type { PickedPhoto } from '../services/device/pickers';
+import type { Unsubscribe } from '../services/device/subscription';
+import type { Queue } from '../services/queue/createQueue';
+import { createRecordStore } from '../services/queue/createRecordStore';
+import { removePhotoFiles, storePhoto } from '../services/queue/photoFiles';
+import type { QueuedJob, QueuedSafetyPhoto } from '../services/queue/queueItem';
 
 const STORAGE_KEY = 'safety.drafts';
 const RECORD_VERSION = 1;

@@ -1,9 +1,9 @@
-import { createFakeDevice } from '../../../dev/standIns/createFakeDevice';
-import { createFakeLocation } from '../../../dev/standIns/fakeLocation';
-import { createQueue } from '../../../services/queue/createQueue';
-import { createSafetyDrafts } from '../../../services/safety/createSafetyDrafts';
-import type { Coordinates } from '../../../utils/coordinates';
-import { NEAR_MISS_ANSWERS } from '../../support/safetyReports';
+import { createFakeDevice } from '../../dev/standIns/createFakeDevice';
+import { createFakeLocation } from '../../dev/standIns/fakeLocation';
+import { createQueue } from '../../services/queue/createQueue';
+import { createSafetyDrafts } from '../../store/createSafetyDrafts';
+import type { Coordinates } from '../../utils/coordinates';
+import { NEAR_MISS_ANSWERS } from '../support/safetyReports';
 
 const LIBRARY_PHOTO = { uri: 'data:image/jpeg;base64,/9j/2Q==', position: null, takenAt: null };
 

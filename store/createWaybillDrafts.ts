@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { FileStorage } from '../device/fileStorage';
-import type { KeyValueStorage } from '../device/keyValueStorage';
-import type { Unsubscribe } from '../device/subscription';
-import type { Queue } from './createQueue';
-import { createRecordStore } from './createRecordStore';
-import { removePhotoFiles } from './photoFiles';
-import type { QueuedJob, QueuedPhoto } from './queueItem';
+import type { FileStorage } from '../services/device/fileStorage';
+import type { KeyValueStorage } from '../services/device/keyValueStorage';
+import type { Unsubscribe } from '../services/device/subscription';
+import type { Queue } from '../services/queue/createQueue';
+import { createRecordStore } from '../services/queue/createRecordStore';
+import { removePhotoFiles } from '../services/queue/photoFiles';
+import type { QueuedJob, QueuedPhoto } from '../services/queue/queueItem';
 
 const STORAGE_KEY = 'queue.waybillDrafts';
 const RECORD_VERSION = 1;
