@@ -2,7 +2,7 @@ import { ApiError } from '../api/apiError';
 import type { QueueItem, QueueItemError, QueueItemProgress } from './queueItem';
 import { PhotoUploadError } from './resumableUpload';
 
-export const MAX_SERVER_FAILURE_COUNT = 8;
+const MAX_SERVER_FAILURE_COUNT = 8;
 
 const INITIAL_RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 const MAX_RETRY_DELAY_MS = 600_000;
@@ -11,8 +11,17 @@ const MAX_RETRY_DELAY_MS = 600_000;
 const TRANSIENT_STATUSES = [401, 403, 408, 429];
 
 /** Returns 5 s, 30 s and 2 min for a `failureCount` of 1 to 3, then 10 min. */
-export function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number): number {
   return INITIAL_RETRY_DELAYS_MS[failureCount - 1] ?? MAX_RETRY_DELAY_MS;
+}
+
+function getDelayAfterErrorMs(error: unknown, failureCount: number): number | null {
+  const apiError = error instanceof ApiError ? error : undefined;
+  // A timeout has already taken longer than the first delay, and a weak link is up only briefly.
+  if (apiError?.kind === 'timeout' && failureCount === 1) {
+    return null;
+  }
+  return Math.max(getRetryDelayMs(failureCount), (apiError?.retryAfterSeconds ?? 0) * 1000);
 }
 
 function classifyError(error: unknown): QueueItemError {
@@ -45,7 +54,6 @@ export function getFailureProgress(item: QueueItem, error: unknown): Partial<Que
     return { state: 'failed', lastError, attempts };
   }
   const backoffCount = item.backoffCount + 1;
-  const retryAfterMs = error instanceof ApiError ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
-  const retryDelayMs = Math.max(getRetryDelayMs(backoffCount), retryAfterMs);
+  const retryDelayMs = getDelayAfterErrorMs(error, backoffCount);
   return { state: 'queued', lastError, attempts, backoffCount, retryDelayMs };
 }

@@ -60,6 +60,11 @@ export function dropConnection(): never {
   throw new Error('connection dropped');
 }
 
+export async function stallUntilAborted({ config }: FakeRequest): Promise<never> {
+  await new Promise((resolve) => config.signal?.addEventListener?.('abort', resolve));
+  dropConnection();
+}
+
 /** A killed app never sees the response to its request. */
 export function waitForever(): Promise<never> {
   return new Promise(() => undefined);

@@ -1,4 +1,6 @@
+import { REQUEST_TIMEOUT_MS } from '../../../services/api/createHttpClient';
 import { buildErrorResponse, FakeResponse } from '../../support/fakeApi';
+import { createFakeSocketServer } from '../../support/fakeSocketServer';
 import { getPhotoFiles } from '../../support/fakeUploadServer';
 import {
   createQueueTestApp,
@@ -10,6 +12,7 @@ import {
   interceptRoute,
   relaunchApp,
   setOnline,
+  stallUntilAborted,
 } from '../../support/queue';
 
 const HOUR_MS = 3_600_000;
@@ -105,6 +108,29 @@ describe('errors that do not count', () => {
     await jest.advanceTimersByTimeAsync(600_000);
 
     expect(getUnsentItems(app)).toEqual([]);
+  });
+
+  it('are retried at once after a first timeout, and with backoff after a second', async () => {
+    const app = await createQueueTestApp();
+    interceptRoute(app, 'POST /waybills', stallUntilAborted);
+    await enqueueWaybill(app);
+
+    await jest.advanceTimersByTimeAsync(2 * REQUEST_TIMEOUT_MS);
+
+    expect(getUnsentItems(app)).toMatchObject([{ backoffCount: 2, retryDelayMs: 30_000 }]);
+  });
+
+  it('stop waiting as soon as the socket reconnects', async () => {
+    const { openSocket, closeSocket } = createFakeSocketServer();
+    const app = await createQueueTestApp({ openSocket });
+    const restoreRoute = interceptRoute(app, 'POST /waybills', dropConnection);
+    await enqueueWaybill(app);
+    restoreRoute();
+
+    closeSocket(1006);
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    expect(app.server.records).toHaveLength(1);
   });
 
   it('wait for Retry-After on a 429', async () => {
