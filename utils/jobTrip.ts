@@ -16,6 +16,6 @@ export function getJobTrip(job: JobDetail): Trip {
       heightFt: job.measuredHeightFt,
       weightLb: job.measuredWeightLb,
     },
-    scheduledDate: job.scheduledDate,
+    scheduledDate: job.tripDate,
   };
 }

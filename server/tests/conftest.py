@@ -116,6 +116,11 @@ def driver_client(company):
 
 
 @pytest.fixture
+async def other_driver(company):
+    return await company.add_user("driver")
+
+
+@pytest.fixture
 async def driver_session(client, driver_client):
     """The tokens of a real sign-in, which age with the clock."""
     return (await sign_in(client, driver_client.email)).json()

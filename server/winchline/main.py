@@ -13,8 +13,10 @@ from pydantic.json_schema import models_json_schema
 from winchline.accounts.passwords import PasswordHasher
 from winchline.accounts.router import router as accounts_router
 from winchline.analytics.router import router as analytics_router
+from winchline.assets.importing.router import router as asset_import_router
 from winchline.assets.router import router as assets_router
 from winchline.core.body_limit import BodyLimitMiddleware
+from winchline.core.cache_control import NoStoreMiddleware
 from winchline.core.clock import Clock, SystemClock
 from winchline.core.database import create_database_engine, create_session_factory
 from winchline.core.error_handlers import ERROR_RESPONSES, ErrorResponse, add_error_handlers
@@ -45,6 +47,7 @@ ROUTERS = (
     health_router,
     accounts_router,
     analytics_router,
+    asset_import_router,
     assets_router,
     dispatch_router,
     exports_router,
@@ -120,6 +123,7 @@ def create_app(
 
     # The middleware that is added last runs first. An upload route raises its own max_body_size.
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:

@@ -4,7 +4,6 @@ import winchline.accounts.models
 import winchline.assets.models
 import winchline.core.mail
 import winchline.core.rate_limits
-import winchline.dispatch.models
 import winchline.hazards.models
 import winchline.jobs.models
 import winchline.notifications.models

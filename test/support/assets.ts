@@ -9,6 +9,7 @@ import { buildPage } from './fakeApi';
 export function buildTruck(overrides: Partial<AssetResponse> = {}): AssetResponse {
   return {
     id: 'truck-1',
+    companyId: 'company-1',
     type: 'truck',
     unitNumber: 'T-410',
     lengthFt: 24,

@@ -5,6 +5,7 @@ import type { HazardResponse } from '../../services/api/generated';
 export function buildHazard(overrides: Partial<HazardResponse> = {}): HazardResponse {
   return {
     id: 'hazard-1',
+    companyId: 'company-1',
     clientId: 'client-1',
     driverId: 'other-driver',
     driverName: 'Nora Pike',

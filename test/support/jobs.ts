@@ -42,13 +42,14 @@ export function buildJobSummary(overrides: Partial<JobSummary> = {}): JobSummary
 export function buildJobDetail(overrides: Partial<JobDetail> = {}): JobDetail {
   return {
     ...buildJobSummary(),
+    companyId: 'company-1',
     version: 1,
     poNumber: null,
     notes: null,
     pickupLat: null,
     pickupLng: null,
     routeStates: ['TX'],
-    scheduledDate: '2099-01-12',
+    tripDate: '2099-01-12',
     isFlaggedOversize: false,
     loadLengthFt: 30,
     loadWidthFt: 8,

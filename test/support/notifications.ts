@@ -7,6 +7,7 @@ export function buildNotification(
 ): NotificationResponse {
   return {
     id: `notification-${sequenceNumber}`,
+    userId: 'user-1',
     type: 'job_assigned',
     title: `New job #${1000 + sequenceNumber}`,
     body: 'Generator house to Mentone 12H',

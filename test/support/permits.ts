@@ -3,6 +3,7 @@ import type { PermitResponse } from '../../services/api/generated';
 export function buildPermit(overrides: Partial<PermitResponse> = {}): PermitResponse {
   return {
     id: 'permit-1',
+    companyId: 'company-1',
     jobId: 'job-1',
     state: 'TX',
     status: 'pending',

@@ -14,6 +14,7 @@ export function buildSafetyReport(
   const { category = 'near_miss' } = overrides;
   return {
     id: 'report-1',
+    companyId: 'company-1',
     clientId: 'client-1',
     category,
     catalogVersion: 1,

@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 from dev.sample_company.catalog import ROUTES, Crew, Load, Route
 from dev.sample_company.context import SampleContext
 from dev.sample_company.drawings.paper_ticket import PaperTicket, draw_paper_ticket
+from winchline.assets.measurements import format_weight
 from winchline.core.images import create_thumbnail
 from winchline.core.photos import PhotoFile
 from winchline.jobs.models import Job
@@ -50,7 +51,7 @@ async def photograph_waybill(
         pickup=job.pickup,
         dropoff=job.dropoff,
         load=job.load_desc,
-        weight=f"{job.load_weight_lb:,} lb",
+        weight=format_weight(job.load_weight_lb),
         driver=crew.driver_name,
         units=f"{crew.truck} / {crew.trailer}",
         signer=SIGNER_NAMES_BY_CUSTOMER[job.customer],

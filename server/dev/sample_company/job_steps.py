@@ -44,7 +44,7 @@ async def book_job(
 ) -> Job:
     booked_at = min(scheduled_at - BOOKING_LEAD_TIME, context.get_relative_time(hours=-2))
     request = build_job_request(context, load, route, scheduled_at, crew)
-    job_id = await create_jobs(context.session, context.dispatcher, request, now=booked_at)
+    [job_id] = await create_jobs(context.session, context.dispatcher, request, now=booked_at)
     job = await context.session.get_one(Job, job_id)
     if crew and is_seen:
         await mark_job_viewed(context.session, job, now=booked_at + ACCEPT_DELAY)

@@ -193,6 +193,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("created_job_count", sa.Integer(), nullable=True),
         sa.Column("ticket_number", sa.Integer(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("customer", sa.Text(), nullable=False),
@@ -209,7 +210,7 @@ def upgrade() -> None:
         sa.Column("load_length_ft", sa.Double(), nullable=False),
         sa.Column("load_width_ft", sa.Double(), nullable=False),
         sa.Column("load_height_ft", sa.Double(), nullable=False),
-        sa.Column("load_weight_lb", sa.Integer(), nullable=False),
+        sa.Column("load_weight_lb", sa.Double(), nullable=False),
         sa.Column("is_flagged_oversize", sa.Boolean(), nullable=False),
         sa.Column("oversize", sa.Boolean(), nullable=False),
         sa.Column(
@@ -253,7 +254,7 @@ def upgrade() -> None:
         sa.Column("measured_length_ft", sa.Double(), nullable=True),
         sa.Column("measured_width_ft", sa.Double(), nullable=True),
         sa.Column("measured_height_ft", sa.Double(), nullable=True),
-        sa.Column("measured_weight_lb", sa.Integer(), nullable=True),
+        sa.Column("measured_weight_lb", sa.Double(), nullable=True),
         sa.Column("measured_axles", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
             ["company_id", "driver_id"],
@@ -352,10 +353,18 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("deep_link", sa.Text(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_source_id"),
+        "notifications",
+        ["source_id"],
+        unique=False,
+        postgresql_where=sa.text("source_id IS NOT NULL"),
     )
     op.create_index(
         "ix_notifications_unread",
@@ -474,7 +483,7 @@ def upgrade() -> None:
         sa.Column("measured_length_ft", sa.Double(), nullable=True),
         sa.Column("measured_width_ft", sa.Double(), nullable=True),
         sa.Column("measured_height_ft", sa.Double(), nullable=True),
-        sa.Column("measured_weight_lb", sa.Integer(), nullable=True),
+        sa.Column("measured_weight_lb", sa.Double(), nullable=True),
         sa.Column("measured_axles", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
             ["company_id", "driver_id"],
@@ -794,6 +803,11 @@ def downgrade() -> None:
         "ix_notifications_unread",
         table_name="notifications",
         postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_source_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("source_id IS NOT NULL"),
     )
     op.drop_table("notifications")
     op.drop_index(

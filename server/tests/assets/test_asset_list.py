@@ -53,3 +53,13 @@ async def test_driver_is_not_shown_the_job_of_another_drivers_unit(company):
     [truck] = await fetch_all_pages(await company.add_user("driver"), "/assets", status="in_use")
 
     assert truck["currentAssignment"] is None
+
+
+async def test_pages_order_unit_numbers_by_their_numeric_value(other_company):
+    expected = ["9", "10", "T-02", "T-2", "t-10", "T-100"]
+    for unit_number in reversed(expected):
+        await create_truck(other_company.office, unitNumber=unit_number)
+
+    assets = await fetch_all_pages(other_company.office, "/assets", limit=1)
+
+    assert [asset["unitNumber"] for asset in assets] == expected

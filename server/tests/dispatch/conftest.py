@@ -12,8 +12,3 @@ async def truck(office_client):
 @pytest.fixture
 async def assigned_job(company):
     return await create_assigned_job(company)
-
-
-@pytest.fixture
-async def other_driver(company):
-    return await company.add_user("driver")

@@ -152,3 +152,15 @@ async def test_retry_succeeds_once_the_job_is_assigned_back(
     response = await send_queued_accept(company, assigned_job, truck)
 
     assert response.json()["status"] == "in_progress"
+
+
+async def test_job_that_is_assigned_back_starts_at_the_original_tap(
+    company, assigned_job, truck, other_driver, clock
+):
+    clock.advance(timedelta(hours=4))
+    await assign_job(company.office, assigned_job, other_driver)
+    await assign_job(company.office, assigned_job, company.driver)
+
+    response = await send_queued_accept(company, assigned_job, truck, "2027-01-12T16:00:00Z")
+
+    assert response.json()["acceptedAt"] == "2027-01-12T16:00:00Z"

@@ -21,9 +21,9 @@ async def read_ticket_text(company, job):
     return " ".join(" ".join(page.extract_text() for page in pages).split())
 
 
-async def download_embedded_photo(company, photo):
+async def download_embedded_photo(company, photo, photo_count=1):
     job = await create_accepted_job(company)
-    upload = WaybillUpload(job)
+    upload = WaybillUpload(job, photo_count)
     upload.photos[upload.photo_ids[0]] = photo
     await sign_waybill(company.driver, (await upload.post(company.driver)).json())
     return (await download_ticket(company, job)).pages[1].images[0].image
@@ -102,6 +102,12 @@ async def test_large_photo_is_reduced_to_print_size(company):
     photo = await download_embedded_photo(company, make_jpeg((3000, 4000)))
 
     assert photo.size == (1500, 2000)
+
+
+async def test_photos_of_a_very_long_waybill_are_reduced_to_half_size(company):
+    photo = await download_embedded_photo(company, make_jpeg((1500, 2000)), photo_count=41)
+
+    assert photo.size == (750, 1000)
 
 
 async def test_missing_photo_file_fails_the_ticket(company, media_storage):

@@ -7,6 +7,7 @@ from tests.support.jobs import (
     build_job_body,
     create_assigned_job,
     create_job,
+    create_jobs,
     list_jobs,
     list_ticket_numbers,
 )
@@ -54,6 +55,17 @@ async def test_invalid_value_is_a_field_error(office_client, field, value):
     response = await office_client.post("/jobs", json=build_job_body(**{field: value}))
 
     assert get_invalid_fields(response) == [field]
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [("loadWeightLb", 46_000.5), ("loadDesc", "x" * 4_000)],
+    ids=["fractional weight", "longest description"],
+)
+async def test_unusual_value_is_stored_as_sent(office_client, name, value):
+    job = await create_job(office_client, **{name: value})
+
+    assert job[name] == value
 
 
 async def test_latitude_needs_a_longitude(office_client):
@@ -104,6 +116,23 @@ async def test_rig_move_creates_consecutive_tickets(office_client):
     jobs = await list_jobs(office_client, isFinished=False)
 
     assert list_ticket_numbers(jobs) == [str(number) for number in range(1001, 1031)]
+
+
+async def test_rig_move_returns_the_ids_of_its_jobs_in_ticket_order(office_client):
+    rig_move = await create_jobs(office_client, count=3)
+
+    jobs = await list_jobs(office_client, isFinished=False)
+    assert rig_move["jobIds"] == [job["id"] for job in jobs]
+
+
+async def test_repeated_rig_move_returns_the_ids_of_the_first_request(office_client):
+    client_id = str(uuid4())
+    rig_move = await create_jobs(office_client, clientId=client_id, count=2)
+    await create_job(office_client)
+
+    repeat = await create_jobs(office_client, clientId=client_id, count=3)
+
+    assert repeat["jobIds"] == rig_move["jobIds"]
 
 
 async def test_repeated_rig_move_adds_nothing(office_client):

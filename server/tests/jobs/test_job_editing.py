@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.support.job_statuses import create_job_in_status
 from tests.support.jobs import (
     assign_job,
     create_accepted_job,
@@ -108,3 +109,26 @@ async def test_driver_never_receives_the_rate(company):
     jobs += await list_jobs(company.driver)
 
     assert [job["rate"] for job in jobs] == [None, None, None]
+
+
+@pytest.mark.parametrize(
+    ("status", "action", "body"),
+    [
+        ("assigned", "assign", {"driverId": None}),
+        ("assigned", "cancel", None),
+        ("awaiting_approval", "approve", None),
+        ("awaiting_approval", "reject", {"reason": "Blurry photo"}),
+    ],
+)
+@pytest.mark.parametrize(
+    ("version_offset", "expected"), [(0, (200, None)), (-1, (409, "stale_version"))]
+)
+async def test_action_with_a_version_needs_the_current_one(
+    company, status, action, body, version_offset, expected
+):
+    job = await create_job_in_status(company, status)
+    params = {"version": job["version"] + version_offset}
+
+    response = await company.office.post(f"/jobs/{job['id']}/{action}", json=body, params=params)
+
+    assert get_error(response) == expected

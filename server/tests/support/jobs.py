@@ -29,9 +29,16 @@ def build_accept_body(truck, **overrides):
     } | overrides
 
 
-async def create_job(office_client, **overrides):
+async def create_jobs(office_client, **overrides):
     response = await office_client.post("/jobs", json=build_job_body(**overrides))
     return response.raise_for_status().json()
+
+
+async def create_job(office_client, **overrides):
+    """Return the first job that was created, with the fields of GET /jobs/{id}."""
+    job = await create_jobs(office_client, **overrides)
+    del job["jobIds"]
+    return job
 
 
 async def get_job(client, job):

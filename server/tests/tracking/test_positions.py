@@ -128,3 +128,12 @@ async def test_only_active_drivers_are_listed_by_name(company):
     drivers = await list_drivers(company.office)
 
     assert [driver["name"] for driver in drivers] == ["Ada Cole", "Dale Boone"]
+
+
+@pytest.mark.usefixtures("tracked_job", "other_driver")
+async def test_driver_is_listed_with_the_count_of_jobs_they_have_not_accepted(company):
+    await create_assigned_job(company, count=2)
+
+    drivers = await list_drivers(company.office)
+
+    assert [driver["assignedJobCount"] for driver in drivers] == [2, 0]

@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import select
 
 from tests.support.accounts import update_user
+from tests.support.assets import create_preset, create_truck
 from tests.support.jobs import (
     assign_job,
     create_accepted_job,
@@ -13,6 +14,9 @@ from tests.support.jobs import (
     create_job,
     get_job,
 )
+from tests.support.notifications import list_notifications
+from winchline.assets.models import Preset
+from winchline.notifications.models import Notification
 from winchline.tracking.models import DriverPosition
 
 
@@ -60,6 +64,40 @@ async def test_position_is_erased(company, remove_driver, session_factory):
 
     async with session_factory() as session:
         assert await session.scalar(select(DriverPosition)) is None
+
+
+@each_removal
+async def test_no_position_survives_updates_in_parallel(company, remove_driver, session_factory):
+    await create_accepted_job(company)
+
+    async def put_positions_until_refused():
+        while (await company.driver.put("/me/position", json={"lat": 32, "lng": -102})).is_success:
+            pass
+
+    await asyncio.gather(remove_driver(company), *(put_positions_until_refused() for _ in range(4)))
+
+    async with session_factory() as session:
+        assert await session.scalar(select(DriverPosition)) is None
+
+
+async def test_reactivated_driver_finds_out_which_job_they_lost(company):
+    await create_assigned_job(company)
+    await deactivate_driver(company)
+
+    await update_user(company.admin, company.driver, status="active")
+
+    assert (await list_notifications(company.driver))[0]["title"] == "#1001 is no longer your job"
+
+
+@pytest.mark.parametrize("model", [Notification, Preset])
+async def test_deleted_driver_leaves_no_private_records(company, session_factory, model):
+    await create_assigned_job(company)
+    await create_preset(company.driver, await create_truck(company.office))
+
+    await delete_driver_account(company)
+
+    async with session_factory() as session:
+        assert await session.scalar(select(model)) is None
 
 
 async def test_job_of_another_driver_stays_assigned(company):

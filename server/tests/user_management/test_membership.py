@@ -115,3 +115,37 @@ async def test_approval_needs_a_role(company):
     response = await update_user(company.admin, user, status="active")
 
     assert list(response.json()["fields"]) == ["role"]
+
+
+async def test_role_alone_leaves_a_user_pending(company):
+    user = await company.add_pending_user()
+
+    (await update_user(company.admin, user, role="admin")).raise_for_status()
+
+    assert (await user.get("/company")).status_code == 403
+
+
+async def test_role_and_approval_can_be_separate_requests(company):
+    user = await company.add_pending_user()
+    await update_user(company.admin, user, role="driver")
+
+    approved_user = (await update_user(company.admin, user, status="active")).json()
+
+    assert (approved_user["role"], approved_user["status"]) == ("driver", "active")
+
+
+async def test_role_of_a_pending_user_ends_with_their_request(company):
+    user = await company.add_pending_user()
+    await update_user(company.admin, user, role="admin")
+
+    response = await user.delete("/me/join-request")
+
+    assert response.json()["role"] is None
+
+
+async def test_pending_user_can_be_deactivated_without_a_role(company):
+    user = await company.add_pending_user()
+
+    response = await update_user(company.admin, user, status="inactive")
+
+    assert response.json()["status"] == "inactive"

@@ -3,11 +3,13 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from winchline.accounts.models import BlanketPermit, Company, User, UserStatus
 from winchline.core.roles import UserRole
+
+IS_ACTIVE_DRIVER = and_(User.role == UserRole.DRIVER, User.status == UserStatus.ACTIVE)
 
 
 async def load_company(session: AsyncSession, company_id: UUID) -> Company:

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from winchline.accounts import company_service, password_service, rate_limits, user_service
 from winchline.accounts.auth_router import router as auth_router
-from winchline.accounts.company_schemas import CompanyResponse, CompanyUpdate
+from winchline.accounts.company_schemas import CompanyResponse
 from winchline.accounts.dependencies import ActiveUser, AdminUser, CurrentUser, JwtSecret
 from winchline.accounts.errors import WrongPasswordError
 from winchline.accounts.passwords import Hasher
@@ -52,14 +52,6 @@ async def change_password(
 
 @router.get("/company")
 async def get_company(user: ActiveUser, session: DatabaseSession) -> CompanyResponse:
-    return await company_service.load_company_response(session, user)
-
-
-@router.patch("/company")
-async def update_company(
-    body: CompanyUpdate, user: AdminUser, session: DatabaseSession
-) -> CompanyResponse:
-    await company_service.update_company(session, user.company_id, body)
     return await company_service.load_company_response(session, user)
 
 

@@ -76,5 +76,5 @@ def format_dimension(feet: float) -> str:
     return f"{whole_feet}′ {inch_tenths / TENTHS_PER_INCH:g}″"
 
 
-def format_weight(pounds: int) -> str:
-    return f"{pounds:,} lb"
+def format_weight(pounds: float) -> str:
+    return f"{pounds:,.0f} lb"

@@ -1,18 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint, column, func
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, column, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from winchline.assets.rules import AssetType
 from winchline.core.database import Base, UuidPrimaryKey
-
-
-def build_company_foreign_key(column_name: str, table_name: str) -> ForeignKeyConstraint:
-    """Return a foreign key that can only reference a row of the same company."""
-    return ForeignKeyConstraint(
-        ["company_id", column_name], [f"{table_name}.company_id", f"{table_name}.id"]
-    )
+from winchline.core.foreign_keys import build_company_foreign_key
 
 
 class Asset(Base):

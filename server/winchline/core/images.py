@@ -15,7 +15,7 @@ THUMBNAIL_SIZE_PX = (480, 480)
 # The short edge of a 4:3 photo's thumbnail, below which decoding does not scale.
 _DRAFT_SIZE_PX = (360, 360)
 
-# 25 megapixels in colour. A progressive JPEG takes 2 bytes per sample to decode at any scale.
+# 25 megapixels in color. A progressive JPEG takes 2 bytes per sample to decode at any scale.
 MAX_SAMPLE_COUNT = 75_000_000
 
 # The thumbnail of a much thinner image would be less than a pixel wide.

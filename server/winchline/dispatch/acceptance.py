@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import uuid4
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from winchline.accounts.dependencies import Member
@@ -17,7 +18,7 @@ from winchline.jobs.asset_assignments import (
     load_open_assignments,
     start_assignment,
 )
-from winchline.jobs.models import Job, JobAcceptance
+from winchline.jobs.models import Job, JobAcceptance, TimelineEntry
 from winchline.jobs.queries import check_driver_has_job
 from winchline.jobs.rules import JobStatus, TimelineAction
 from winchline.jobs.schemas import JobAcceptRequest
@@ -99,7 +100,7 @@ async def _check_permit_coverage(
 ) -> None:
     uncovered_states = [
         permit.state
-        for permit in await list_job_permits(session, driver, job.id)
+        for permit in await list_job_permits(session, driver, job.id, now)
         if permit.is_required and permit.coverage is not Coverage.COVERED
     ]
     if not uncovered_states:
@@ -117,9 +118,16 @@ async def _check_permit_coverage(
     await notify_office(session, job, title=title, body=body, now=now)
 
 
-def _get_accepted_at(job: Job, queued_at: datetime | None, now: datetime) -> datetime:
-    """A phone's clock can be wrong, so keep its time between the assignment and now."""
-    return min(max(queued_at or now, job.assigned_at or job.created_at), now)
+async def _compute_accepted_at(
+    session: AsyncSession, job: Job, queued_at: datetime | None, now: datetime
+) -> datetime:
+    """A phone's clock can be wrong, so keep queued_at between the first assignment and now."""
+    if queued_at is None:
+        return now
+    first_assigned_at = await session.scalar(
+        select(func.min(TimelineEntry.created_at)).filter_by(job_id=job.id, driver_id=job.driver_id)
+    )
+    return min(max(queued_at, first_assigned_at or job.created_at), now)
 
 
 async def accept_job(
@@ -134,7 +142,7 @@ async def accept_job(
     check_job_action(job, JobAction.ACCEPT)
 
     is_queued = request.queued_at is not None
-    accepted_at = _get_accepted_at(job, request.queued_at, now)
+    accepted_at = await _compute_accepted_at(session, job, request.queued_at, now)
     assets = await lock_truck_and_trailer(session, driver, request.truck_id, request.trailer_id)
     asset_problems = await _take_assets(
         session, driver, job, assets, is_queued=is_queued, accepted_at=accepted_at

@@ -3,13 +3,13 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import and_, bindparam, exists, or_, select
+from sqlalchemy import and_, exists, or_, select
 
-from winchline.accounts.models import User, UserStatus
-from winchline.core.roles import UserRole
+from winchline.accounts.models import User
+from winchline.accounts.queries import IS_ACTIVE_DRIVER
 from winchline.jobs.models import Job
 from winchline.jobs.rules import JobStatus, PermitStatus
-from winchline.jobs.viewers import UnboundMember
+from winchline.jobs.viewers import NOW, UnboundMember, bind_time
 from winchline.permits.coverage import Coverage
 from winchline.permits.queries import JOB_PERMITS
 
@@ -27,14 +27,13 @@ class AttentionReason(StrEnum):
 
 
 _IDS_OF_USERS_WHO_CANNOT_DRIVE = select(User.id).where(
-    User.company_id == UnboundMember.company_id,
-    or_(User.status != UserStatus.ACTIVE, User.role != UserRole.DRIVER),
+    User.company_id == UnboundMember.company_id, ~IS_ACTIVE_DRIVER
 )
 
 # The reasons that follow from an unfinished job's own row.
 JOB_CONDITIONS = {
     AttentionReason.UNASSIGNED_DUE_SOON: and_(
-        Job.status == JobStatus.OPEN, Job.scheduled_at <= bindparam("due_soon_until")
+        Job.status == JobStatus.OPEN, Job.scheduled_at <= NOW + DUE_SOON_INTERVAL
     ),
     AttentionReason.WAYBILL_REJECTED: Job.status == JobStatus.REJECTED,
     AttentionReason.DRIVER_INACTIVE: and_(
@@ -67,4 +66,4 @@ NEEDS_ATTENTION = or_(
 
 def bind_attention_time(now: datetime) -> dict[str, object]:
     """Return the parameters of a statement that uses JOB_CONDITIONS."""
-    return {"due_soon_until": now + DUE_SOON_INTERVAL}
+    return bind_time(now)

@@ -8,10 +8,11 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from winchline.accounts.dependencies import Member
-from winchline.accounts.models import User, UserStatus
+from winchline.accounts.models import User
+from winchline.accounts.queries import IS_ACTIVE_DRIVER
 from winchline.core.errors import InvalidInputError
 from winchline.core.events import Audience, EventType, publish_events
-from winchline.core.roles import OFFICE_ROLES, UserRole
+from winchline.core.roles import OFFICE_ROLES
 from winchline.jobs.announcements import (
     describe_load,
     notify_office,
@@ -37,7 +38,7 @@ async def lock_active_driver(session: AsyncSession, user: Member, driver_id: UUI
     locked_id = await session.scalar(
         select(User.id)
         .filter_by(id=driver_id, company_id=user.company_id)
-        .filter_by(role=UserRole.DRIVER, status=UserStatus.ACTIVE)
+        .where(IS_ACTIVE_DRIVER)
         .with_for_update(read=True)
     )
     if locked_id is None:
@@ -74,6 +75,13 @@ async def notify_assigned_driver(session: AsyncSession, jobs: Sequence[Job], now
     )
 
 
+async def _notify_previous_driver(
+    session: AsyncSession, job: Job, driver_id: UUID | None, now: datetime
+) -> None:
+    title = f"#{job.ticket_number} is no longer your job"
+    await notify_users(session, job, [driver_id], title=title, body=describe_load(job), now=now)
+
+
 async def assign_job(
     session: AsyncSession, user: Member, job: Job, driver_id: UUID | None, *, now: datetime
 ) -> None:
@@ -99,10 +107,7 @@ async def assign_job(
     if previous_driver_id is not None:
         await delete_idle_position(session, job.company_id, previous_driver_id)
     if previous_driver_id != driver_id:
-        title = f"#{job.ticket_number} is no longer your job"
-        await notify_users(
-            session, job, [previous_driver_id], title=title, body=describe_load(job), now=now
-        )
+        await _notify_previous_driver(session, job, previous_driver_id, now)
 
 
 async def decline_job(
@@ -148,4 +153,5 @@ async def release_driver_jobs(
             session, job, TimelineAction.UNASSIGNED, author_id, now, driver_id=driver_id
         )
         await publish_new_version(session, job, now)
+        await _notify_previous_driver(session, job, driver_id, now)
     await publish_driver_job_events(session, company_id=company_id, driver_id=driver_id)

@@ -26,6 +26,7 @@ class AssetAssignmentResponse(Schema):
 
 class AssetResponse(Schema):
     id: UUID
+    company_id: UUID
     type: AssetType
     unit_number: str
     length_ft: float

@@ -19,7 +19,7 @@ from winchline.jobs.models import Job
 from winchline.jobs.queries import JobNotFoundError
 from winchline.jobs.timeline import list_timeline_entries
 from winchline.jobs.viewers import UnboundMember
-from winchline.permits.coverage import SCHEDULED_DATE
+from winchline.permits.coverage import TRIP_DATE
 from winchline.permits.queries import list_job_permits
 from winchline.waybills.service import list_job_waybills
 
@@ -31,7 +31,7 @@ _DETAIL_COLUMNS = [column for column in Job.__table__.columns if column.key in _
 def _select_job(user: UnboundMember) -> Select[*tuple[Any, ...]]:
     return (
         select_job_cards(user)
-        .add_columns(*_DETAIL_COLUMNS, SCHEDULED_DATE.label("scheduled_date"))
+        .add_columns(*_DETAIL_COLUMNS, TRIP_DATE.label("trip_date"))
         .join(Company, Company.id == Job.company_id)
         .where(Job.id == bindparam("job_id"))
     )
@@ -52,7 +52,7 @@ async def load_job_detail(
     add_computed_fields(job, user)
     blanket_permits = await load_blanket_permits(session, user.company_id)
     job |= {
-        "permits": await list_job_permits(session, user, job_id),
+        "permits": await list_job_permits(session, user, job_id, now),
         "timeline": await list_timeline_entries(session, job_id),
         "waybills": await list_job_waybills(session, job_id),
         "blanket_permits": list(blanket_permits.values()),

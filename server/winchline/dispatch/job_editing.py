@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from winchline.accounts.dependencies import Member
-from winchline.core.errors import ConflictError, InvalidInputError
+from winchline.core.errors import InvalidInputError
 from winchline.core.events import EventType, publish_events
 from winchline.dispatch.driver_assignment import (
     assign_job,
@@ -21,7 +21,7 @@ from winchline.jobs.queries import select_visible_jobs
 from winchline.jobs.rules import FIRST_TICKET_NUMBER, TimelineAction
 from winchline.jobs.schemas import JobCreate, JobOptionalFields, JobUpdate
 from winchline.jobs.timeline import add_timeline_entry
-from winchline.jobs.transitions import JobAction, check_job_action
+from winchline.jobs.transitions import JobAction, check_job_action, check_job_version
 from winchline.permits.service import create_required_permits
 
 # What the driver is told has changed, by field. A change of rate is kept from them.
@@ -42,10 +42,6 @@ _DRIVER_FIELD_LABELS = {
     "po_number": "AFE / PO",
     "notes": "notes",
 }
-
-
-class StaleVersionError(ConflictError):
-    code = "stale_version"
 
 
 def _check_pickup_coordinates(lat: float | None, lng: float | None) -> None:
@@ -78,7 +74,6 @@ async def _insert_jobs(
     for index in range(request.count):
         job = Job(
             company_id=counter.company_id,
-            client_id=request.client_id if index == 0 else None,
             ticket_number=counter.next_ticket_number + index,
             created_at=now,
             updated_at=now,
@@ -86,23 +81,36 @@ async def _insert_jobs(
         )
         set_job_driver(job, request.driver_id, now)
         jobs.append(job)
+    jobs[0].client_id = request.client_id
+    jobs[0].created_job_count = request.count
     counter.next_ticket_number += request.count
     session.add_all(jobs)
     await session.flush()
     return jobs
 
 
+async def _list_created_job_ids(session: AsyncSession, user: Member, first_job: Job) -> list[UUID]:
+    job_ids = await session.scalars(
+        select_visible_jobs(user)
+        .with_only_columns(Job.id)
+        .where(Job.ticket_number >= first_job.ticket_number)
+        .order_by(Job.ticket_number)
+        .limit(first_job.created_job_count or 1)
+    )
+    return list(job_ids)
+
+
 async def create_jobs(
     session: AsyncSession, user: Member, request: JobCreate, *, now: datetime
-) -> UUID:
-    """Create request.count identical jobs, and return the id of the first."""
+) -> list[UUID]:
+    """Create request.count identical jobs, and return their ids in ticket order."""
     _check_pickup_coordinates(request.pickup_lat, request.pickup_lng)
     # Lock first: a parallel repeat of client_id then waits here, and finds the first request's job.
     counter = await _lock_ticket_counter(session, user.company_id)
     if request.client_id is not None:
         statement = select_visible_jobs(user).where(Job.client_id == request.client_id)
         if existing_job := await session.scalar(statement):
-            return existing_job.id
+            return await _list_created_job_ids(session, user, existing_job)
     if request.driver_id is not None:
         await lock_active_driver(session, user, request.driver_id)
 
@@ -117,7 +125,7 @@ async def create_jobs(
     job_ids = [job.id for job in jobs]
     await publish_events(session, EventType.JOB, job_ids, get_job_audience(jobs[0]))
     await notify_assigned_driver(session, jobs, now)
-    return job_ids[0]
+    return job_ids
 
 
 def _find_changes(job: Job, request: JobUpdate) -> dict[str, object]:
@@ -134,10 +142,7 @@ async def update_job(
     session: AsyncSession, user: Member, job: Job, request: JobUpdate, *, now: datetime
 ) -> None:
     check_job_action(job, JobAction.EDIT)
-    if request.version not in (None, job.version):
-        raise StaleVersionError(
-            f"job_id={job.id} has version={job.version}; the request has version={request.version}"
-        )
+    check_job_version(job, request.version)
 
     changes = _find_changes(job, request)
     if changes:

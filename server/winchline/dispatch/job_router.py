@@ -13,7 +13,8 @@ from winchline.core.search import SearchWords
 from winchline.dispatch import acceptance, driver_assignment, job_editing, job_lists, review
 from winchline.dispatch.board import load_board
 from winchline.dispatch.job_detail import load_job_detail
-from winchline.dispatch.schemas import Board, DeclinedJob, JobDetail, JobGroup, JobPage
+from winchline.dispatch.schemas import Board, CreatedJobs, DeclinedJob, JobDetail, JobGroup, JobPage
+from winchline.jobs.models import Job
 from winchline.jobs.queries import lock_job, lock_job_ever_assigned
 from winchline.jobs.rules import JobStatus
 from winchline.jobs.schemas import (
@@ -24,8 +25,14 @@ from winchline.jobs.schemas import (
     JobRejectRequest,
     JobUpdate,
 )
+from winchline.jobs.transitions import check_job_version
+from winchline.permits.announcements import notify_coverage_losses
 
 router = APIRouter(tags=["jobs"])
+
+ExpectedVersion = Annotated[
+    int | None, Query(description="Refuse the action unless the job still has this version")
+]
 
 
 @router.get("/board")
@@ -58,10 +65,11 @@ async def list_jobs(
 @router.post("/jobs", status_code=HTTPStatus.CREATED)
 async def create_job(
     body: JobCreate, user: OfficeUser, session: DatabaseSession, now: Now
-) -> JobDetail:
+) -> CreatedJobs:
     """Create a job, or all the jobs of a rig move, and return the first."""
-    job_id = await job_editing.create_jobs(session, user, body, now=now)
-    return await load_job_detail(session, user, job_id, now)
+    job_ids = await job_editing.create_jobs(session, user, body, now=now)
+    first_job = await load_job_detail(session, user, job_ids[0], now)
+    return CreatedJobs(**dict(first_job), job_ids=job_ids)
 
 
 @router.get("/jobs/{job_id}")
@@ -74,15 +82,22 @@ async def update_job(
     job_id: UUID, body: JobUpdate, user: OfficeUser, session: DatabaseSession, now: Now
 ) -> JobDetail:
     job = await lock_job(session, user, job_id)
-    await job_editing.update_job(session, user, job, body, now=now)
+    async with notify_coverage_losses(session, user, Job.id == job_id, now=now):
+        await job_editing.update_job(session, user, job, body, now=now)
     return await load_job_detail(session, user, job_id, now)
 
 
 @router.post("/jobs/{job_id}/assign")
 async def assign_job(
-    job_id: UUID, body: JobAssignRequest, user: OfficeUser, session: DatabaseSession, now: Now
+    job_id: UUID,
+    body: JobAssignRequest,
+    user: OfficeUser,
+    session: DatabaseSession,
+    now: Now,
+    version: ExpectedVersion = None,
 ) -> JobDetail:
     job = await lock_job(session, user, job_id)
+    check_job_version(job, version)
     await driver_assignment.assign_job(session, user, job, body.driver_id, now=now)
     return await load_job_detail(session, user, job_id, now)
 
@@ -117,19 +132,30 @@ async def accept_job(
 
 @router.post("/jobs/{job_id}/approve")
 async def approve_job(
-    job_id: UUID, user: OfficeUser, session: DatabaseSession, now: Now
+    job_id: UUID,
+    user: OfficeUser,
+    session: DatabaseSession,
+    now: Now,
+    version: ExpectedVersion = None,
 ) -> JobDetail:
     job = await lock_job(session, user, job_id)
+    check_job_version(job, version)
     await review.approve_job(session, user, job, now=now)
     return await load_job_detail(session, user, job_id, now)
 
 
 @router.post("/jobs/{job_id}/reject")
 async def reject_job(
-    job_id: UUID, body: JobRejectRequest, user: OfficeUser, session: DatabaseSession, now: Now
+    job_id: UUID,
+    body: JobRejectRequest,
+    user: OfficeUser,
+    session: DatabaseSession,
+    now: Now,
+    version: ExpectedVersion = None,
 ) -> JobDetail:
     """Return the waybill for correction, or with shouldCloseJob end the job."""
     job = await lock_job(session, user, job_id)
+    check_job_version(job, version)
     if body.should_close_job:
         await review.reject_and_close_job(session, user, job, body.reason, now=now)
     else:
@@ -139,8 +165,13 @@ async def reject_job(
 
 @router.post("/jobs/{job_id}/cancel")
 async def cancel_job(
-    job_id: UUID, user: OfficeUser, session: DatabaseSession, now: Now
+    job_id: UUID,
+    user: OfficeUser,
+    session: DatabaseSession,
+    now: Now,
+    version: ExpectedVersion = None,
 ) -> JobDetail:
     job = await lock_job(session, user, job_id)
+    check_job_version(job, version)
     await review.cancel_job(session, user, job, now=now)
     return await load_job_detail(session, user, job_id, now)

@@ -32,7 +32,7 @@ class JobCardFields(Schema):
     dropoff: str
     scheduled_at: datetime
     load_desc: str
-    load_weight_lb: int
+    load_weight_lb: float
     oversize: bool
     rate: MoneyTotal | None = Field(description="null for drivers")
     driver_id: UUID | None
@@ -58,13 +58,16 @@ class JobSummary(JobCardFields):
 
 
 class JobDetail(JobCardFields, JobMeasurements):
+    company_id: UUID
     version: int
     po_number: str | None
     notes: str | None
     pickup_lat: float | None
     pickup_lng: float | None
     route_states: list[RouteState]
-    scheduled_date: date = Field(description="The date of scheduledAt in the company's time zone")
+    trip_date: date = Field(
+        description="The day that a blanket permit must cover, in the company's time zone"
+    )
     is_flagged_oversize: bool = Field(description="The job form's flag, whatever the dimensions")
     accepted_at: datetime | None
     created_at: datetime
@@ -73,6 +76,10 @@ class JobDetail(JobCardFields, JobMeasurements):
     waybills: list[WaybillResponse]
     permits: list[PermitResponse]
     blanket_permits: list[BlanketPermitResponse]
+
+
+class CreatedJobs(JobDetail):
+    job_ids: list[UUID] = Field(description="Every job that the request created, in ticket order")
 
 
 class DeclinedJob(Schema):

@@ -6,7 +6,6 @@ from fastapi import APIRouter, Response
 
 from winchline.accounts.dependencies import OfficeUser
 from winchline.accounts.queries import load_company
-from winchline.assets.importing.router import router as import_router
 from winchline.core.clock import Now
 from winchline.core.database import DatabaseSession
 from winchline.core.storage import Storage
@@ -17,7 +16,6 @@ from winchline.exports.tickets_csv import build_tickets_csv
 from winchline.jobs.date_range import DateRangeQuery
 
 router = APIRouter(tags=["exports"])
-router.include_router(import_router)
 
 # One thread, because ReportLab's documents share the state of a registered font.
 _pdf_renderer = ThreadPoolExecutor(max_workers=1, thread_name_prefix="pdf-renderer")
@@ -32,10 +30,7 @@ class CsvResponse(Response):
 
 
 def _build_download_headers(file_name: str) -> dict[str, str]:
-    return {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
+    return {"Content-Disposition": f'attachment; filename="{file_name}"'}
 
 
 @router.get("/jobs/{job_id}/ticket.pdf", response_class=PdfResponse)

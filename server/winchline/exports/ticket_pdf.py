@@ -22,7 +22,7 @@ from reportlab.platypus import (
 
 from winchline.core.storage import MediaStorage, StorageUnavailableError
 from winchline.exports import pdf_styles as styles
-from winchline.exports.pdf_photos import prepare_photo
+from winchline.exports.pdf_photos import prepare_photos
 from winchline.exports.pdf_styles import build_paragraph
 from winchline.exports.ticket import Ticket
 
@@ -155,7 +155,7 @@ def render_ticket_pdf(ticket: Ticket, storage: MediaStorage) -> bytes:
     photo_keys = ticket.proof_of_delivery.photo_keys if ticket.proof_of_delivery else []
     try:
         with TemporaryDirectory() as directory:
-            paths = [prepare_photo(storage.get_path(key), Path(directory)) for key in photo_keys]
+            paths = prepare_photos([storage.get_path(key) for key in photo_keys], Path(directory))
             document.build(_build_summary(ticket, storage) + _build_photo_pages(paths))
     except OSError as error:
         raise StorageUnavailableError(

@@ -66,6 +66,8 @@ def _format_cell(value: object, time_zone: ZoneInfo) -> object:
             return escape_text(value)
         case datetime():
             return value.astimezone(time_zone).date()
+        case float() if value.is_integer():
+            return int(value)
         case bool():
             return "Yes" if value else "No"
         case _:

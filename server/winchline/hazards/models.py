@@ -1,17 +1,18 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKeyConstraint, Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped
 
 from winchline.core.database import Base, UuidPrimaryKey
+from winchline.core.foreign_keys import build_company_foreign_key
 from winchline.hazards.rules import HazardKind
 
 
 class HazardAlert(Base):
     __tablename__ = "hazard_alerts"
     __table_args__ = (
-        ForeignKeyConstraint(["company_id", "driver_id"], ["users.company_id", "users.id"]),
+        build_company_foreign_key("driver_id", "users"),
         UniqueConstraint("driver_id", "client_id"),
         Index(None, "company_id", "created_at", "id"),
     )

@@ -25,6 +25,7 @@ class HazardNoteRequest(Schema):
 
 class HazardResponse(Schema):
     id: UUID
+    company_id: UUID
     client_id: UUID
     driver_id: UUID
     driver_name: str

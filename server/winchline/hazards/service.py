@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from winchline.accounts.dependencies import Member
 from winchline.accounts.models import User
 from winchline.accounts.queries import list_active_user_ids
-from winchline.core.errors import ForbiddenError, NotFoundError
+from winchline.core.errors import NotFoundError
 from winchline.core.events import Audience, EventType, publish_event
 from winchline.core.paging import PageParams, fetch_page
 from winchline.core.roles import ALL_ROLES, DRIVER_ROLES
@@ -16,7 +16,11 @@ from winchline.hazards.models import HazardAlert
 from winchline.hazards.rules import HAZARD_LABELS, HAZARD_LIFETIMES, MILLISECOND
 from winchline.hazards.schemas import HazardPage, HazardRequest, HazardResponse
 from winchline.notifications.models import NotificationType
-from winchline.notifications.service import create_notifications
+from winchline.notifications.service import (
+    create_notifications,
+    mark_source_read,
+    revise_notifications,
+)
 
 
 def select_visible_hazards(user: Member) -> Select[HazardAlert]:
@@ -29,6 +33,7 @@ def _build_response(hazard: HazardAlert, driver_name: str, now: datetime) -> Haz
     ends_at = hazard.cleared_at or hazard.expires_at
     return HazardResponse(
         id=hazard.id,
+        company_id=hazard.company_id,
         client_id=hazard.client_id,
         driver_id=hazard.driver_id,
         driver_name=driver_name,
@@ -47,6 +52,14 @@ async def _publish_hazard(session: AsyncSession, hazard: HazardAlert) -> None:
     await publish_event(session, EventType.HAZARD, hazard.id, audience)
 
 
+def _format_title(hazard: HazardAlert) -> str:
+    return f"{HAZARD_LABELS[hazard.kind]} {'cleared' if hazard.cleared_at else 'reported'}"
+
+
+def _format_body(hazard: HazardAlert, author: Member) -> str:
+    return f"{author.name}: {hazard.note}" if hazard.note else f"Posted by {author.name}."
+
+
 async def _notify_other_drivers(
     session: AsyncSession, author: Member, hazard: HazardAlert, now: datetime
 ) -> None:
@@ -55,23 +68,23 @@ async def _notify_other_drivers(
         session,
         user_ids=set(driver_ids) - {author.id},
         notification_type=NotificationType.HAZARD,
-        title=f"{HAZARD_LABELS[hazard.kind]} reported",
-        body=f"{author.name}: {hazard.note}" if hazard.note else f"Posted by {author.name}.",
+        title=_format_title(hazard),
+        body=_format_body(hazard, author),
         deep_link="/hazards",
         now=now,
+        source_id=hazard.id,
     )
 
 
 async def _load_editable_hazard(
     session: AsyncSession, user: Member, hazard_id: UUID
 ) -> HazardAlert:
-    hazard = await session.scalar(
-        select_visible_hazards(user).where(HazardAlert.id == hazard_id).with_for_update()
-    )
+    statement = select_visible_hazards(user).where(HazardAlert.id == hazard_id)
+    if user.is_driver:
+        statement = statement.where(HazardAlert.driver_id == user.id)
+    hazard = await session.scalar(statement.with_for_update())
     if hazard is None:
         raise NotFoundError(f"hazard_id={hazard_id} was not found")
-    if user.is_driver and hazard.driver_id != user.id:
-        raise ForbiddenError(f"hazard_id={hazard_id} was posted by another driver")
     return hazard
 
 
@@ -132,6 +145,9 @@ async def update_hazard_note(
     # The app offers the edit for 10 s. The server sets no deadline: a weak signal can delay it.
     hazard = await _load_editable_hazard(session, driver, hazard_id)
     hazard.note = note or None
+    await revise_notifications(
+        session, hazard.id, title=_format_title(hazard), body=_format_body(hazard, driver)
+    )
     await _publish_hazard(session, hazard)
     return _build_response(hazard, driver.name, now)
 
@@ -141,6 +157,11 @@ async def clear_hazard(
 ) -> None:
     hazard = await _load_editable_hazard(session, user, hazard_id)
     hazard.cleared_at = now
+    # The entries stay, so that a driver who saw the push finds out what became of the alert.
+    await revise_notifications(
+        session, hazard.id, title=_format_title(hazard), body=f"Cleared by {user.name}."
+    )
+    await mark_source_read(session, hazard.id, now=now)
     await _publish_hazard(session, hazard)
 
 

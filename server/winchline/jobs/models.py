@@ -21,8 +21,8 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
-from winchline.assets.models import build_company_foreign_key
 from winchline.core.database import Base, UuidPrimaryKey
+from winchline.core.foreign_keys import build_company_foreign_key
 from winchline.jobs.oversize import get_dimensions, is_oversize
 from winchline.jobs.rules import JobStatus, PermitStatus, RouteState, TimelineAction
 
@@ -52,7 +52,7 @@ class AcceptanceColumns:
     measured_length_ft: Mapped[float | None]
     measured_width_ft: Mapped[float | None]
     measured_height_ft: Mapped[float | None]
-    measured_weight_lb: Mapped[int | None]
+    measured_weight_lb: Mapped[float | None]
     measured_axles: Mapped[int | None]
 
 
@@ -95,8 +95,9 @@ class Job(AcceptanceColumns, Base):
 
     id: Mapped[UuidPrimaryKey]
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
-    # In a rig move, only the first job has it.
+    # In a rig move, only the first job has these two.
     client_id: Mapped[UUID | None]
+    created_job_count: Mapped[int | None]
     ticket_number: Mapped[int]
     version: Mapped[int] = mapped_column(default=1)
 
@@ -115,7 +116,7 @@ class Job(AcceptanceColumns, Base):
     load_length_ft: Mapped[float]
     load_width_ft: Mapped[float]
     load_height_ft: Mapped[float]
-    load_weight_lb: Mapped[int]
+    load_weight_lb: Mapped[float]
     is_flagged_oversize: Mapped[bool] = mapped_column(default=False)
     # True when is_flagged_oversize is, or when a load or measured value passes a legal limit.
     oversize: Mapped[bool] = mapped_column(default=False)

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from winchline.assets.rules import MAX_COMBINED_AXLES
-from winchline.assets.schemas import HeightFt, LengthFt, WeightLb, WidthFt
+from winchline.assets.rules import MAX_COMBINED_AXLES, MAX_WEIGHT_LB
+from winchline.assets.schemas import HeightFt, LengthFt, WidthFt
 from winchline.core.schemas import (
     FreeText,
     Latitude,
@@ -27,6 +27,7 @@ def _normalize_route_states(states: list[RouteState]) -> list[RouteState]:
 RouteStates = Annotated[
     list[RouteState], Field(min_length=1, fail_fast=True), AfterValidator(_normalize_route_states)
 ]
+LoadWeightLb = Annotated[float, Field(gt=0, le=MAX_WEIGHT_LB)]
 TicketNumber = Annotated[str, Field(coerce_numbers_to_str=True)]
 
 EMPTY_AS_NULL = AfterValidator(lambda text: text or None)
@@ -55,11 +56,11 @@ class JobCreate(JobOptionalFields):
     dropoff: Name
     route_states: RouteStates = Field(default=[RouteState.TX])
     scheduled_at: Timestamp
-    load_desc: Name
+    load_desc: RequiredText
     load_length_ft: LengthFt
     load_width_ft: WidthFt
     load_height_ft: HeightFt
-    load_weight_lb: WeightLb
+    load_weight_lb: LoadWeightLb
     is_flagged_oversize: bool = Field(default=False, alias="oversize")
     rate: Money
 
@@ -73,11 +74,11 @@ class JobUpdate(JobOptionalFields):
     dropoff: Name | None = None
     route_states: RouteStates | None = None
     scheduled_at: Timestamp | None = None
-    load_desc: Name | None = None
+    load_desc: RequiredText | None = None
     load_length_ft: LengthFt | None = None
     load_width_ft: WidthFt | None = None
     load_height_ft: HeightFt | None = None
-    load_weight_lb: WeightLb | None = None
+    load_weight_lb: LoadWeightLb | None = None
     is_flagged_oversize: bool | None = Field(default=None, alias="oversize")
     rate: Money | None = None
 
@@ -94,7 +95,7 @@ class JobAcceptRequest(Schema):
     measured_width_ft: WidthFt
     measured_height_ft: HeightFt
     measured_axles: int = Field(ge=1, le=MAX_COMBINED_AXLES)
-    measured_weight_lb: WeightLb | None = None
+    measured_weight_lb: LoadWeightLb | None = None
     oversize_acknowledged: bool = False
     queued_at: Timestamp | None = Field(
         default=None,
@@ -116,11 +117,11 @@ class JobMeasurements(Schema):
     load_length_ft: float
     load_width_ft: float
     load_height_ft: float
-    load_weight_lb: int
+    load_weight_lb: float
     measured_length_ft: float | None
     measured_width_ft: float | None
     measured_height_ft: float | None
-    measured_weight_lb: int | None
+    measured_weight_lb: float | None
     measured_axles: int | None
 
 

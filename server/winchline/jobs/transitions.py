@@ -14,6 +14,10 @@ class InvalidJobTransitionError(ConflictError):
     code = "invalid_job_transition"
 
 
+class StaleVersionError(ConflictError):
+    code = "stale_version"
+
+
 class JobAction(StrEnum):
     EDIT = "edit"
     ASSIGN = "assign"
@@ -28,17 +32,17 @@ class JobAction(StrEnum):
 
 
 SIGNED_STATUSES = (JobStatus.AWAITING_APPROVAL, JobStatus.REJECTED)
-_UNSIGNED_STATUSES = (JobStatus.OPEN, JobStatus.ASSIGNED, JobStatus.IN_PROGRESS)
+UNSIGNED_STATUSES = (JobStatus.OPEN, JobStatus.ASSIGNED, JobStatus.IN_PROGRESS)
 
 # The statuses that each action starts from. A closed job allows no action.
 _OFFICE_ACTIONS: dict[JobAction, Collection[JobStatus]] = {
-    JobAction.EDIT: (*_UNSIGNED_STATUSES, *SIGNED_STATUSES),
-    JobAction.ASSIGN: _UNSIGNED_STATUSES,
+    JobAction.EDIT: (*UNSIGNED_STATUSES, *SIGNED_STATUSES),
+    JobAction.ASSIGN: UNSIGNED_STATUSES,
     JobAction.UNASSIGN: (JobStatus.ASSIGNED,),
     JobAction.APPROVE: (JobStatus.AWAITING_APPROVAL,),
     JobAction.RETURN_FOR_CORRECTION: (JobStatus.AWAITING_APPROVAL,),
     JobAction.REJECT_AND_CLOSE: SIGNED_STATUSES,
-    JobAction.CANCEL: (*_UNSIGNED_STATUSES, *SIGNED_STATUSES),
+    JobAction.CANCEL: (*UNSIGNED_STATUSES, *SIGNED_STATUSES),
 }
 _DRIVER_ACTIONS: dict[JobAction, Collection[JobStatus]] = {
     JobAction.ACCEPT: (JobStatus.ASSIGNED,),
@@ -63,4 +67,11 @@ def check_job_action(job: Job, action: JobAction) -> None:
         raise InvalidJobTransitionError(
             f"action={action} is not allowed for job_id={job.id} "
             f"with status={job.status} and closed_at={job.closed_at}"
+        )
+
+
+def check_job_version(job: Job, version: int | None) -> None:
+    if version not in (None, job.version):
+        raise StaleVersionError(
+            f"job_id={job.id} has version={job.version}; the request has version={version}"
         )

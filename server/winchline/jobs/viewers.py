@@ -4,10 +4,11 @@ Building a wide select takes longer than running it, so the most frequent reads 
 """
 
 from dataclasses import dataclass
+from datetime import datetime
 from typing import ClassVar
 from uuid import UUID
 
-from sqlalchemy import BindParameter, bindparam
+from sqlalchemy import BindParameter, DateTime, bindparam
 
 from winchline.accounts.dependencies import Member
 
@@ -23,6 +24,13 @@ class UnboundMember:
 
 Viewer = Member | UnboundMember
 
+NOW = bindparam("now", type_=DateTime(timezone=True))
+"""Stands for the request's time in a statement, which then fails without bind_time's value."""
+
 
 def bind_member(user: Member) -> dict[str, object]:
     return {UnboundMember.id.key: user.id, UnboundMember.company_id.key: user.company_id}
+
+
+def bind_time(now: datetime) -> dict[str, object]:
+    return {NOW.key: now}

@@ -12,12 +12,7 @@ router = APIRouter(prefix="/media", tags=["media"])
 
 _MEDIA_TYPES = {".jpg": "image/jpeg", ".png": "image/png", ".pdf": "application/pdf"}
 
-# A key's content never changes. Vary keeps one user's cached copy from serving another.
-_HEADERS = {
-    "Cache-Control": "private, max-age=31536000, immutable",
-    "Vary": "Authorization",
-    "X-Content-Type-Options": "nosniff",
-}
+_HEADERS = {"X-Content-Type-Options": "nosniff"}
 
 
 @router.get(

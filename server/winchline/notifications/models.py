@@ -24,6 +24,7 @@ class Notification(Base):
     __table_args__ = (
         Index(None, "user_id", "created_at", "sequence_number"),
         Index("ix_notifications_unread", "user_id", postgresql_where=column("read_at").is_(None)),
+        Index(None, "source_id", postgresql_where=column("source_id").is_not(None)),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -34,5 +35,7 @@ class Notification(Base):
     title: Mapped[str]
     body: Mapped[str]
     deep_link: Mapped[str]
+    # The record whose later changes revise this entry, if any.
+    source_id: Mapped[UUID | None]
     read_at: Mapped[datetime | None]
     created_at: Mapped[datetime]

@@ -11,6 +11,7 @@ from winchline.notifications.models import NotificationType
 
 class NotificationResponse(Schema):
     id: UUID
+    user_id: UUID
     type: NotificationType
     title: str
     body: str

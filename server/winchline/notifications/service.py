@@ -27,6 +27,7 @@ async def create_notifications(
     body: str,
     deep_link: str,
     now: datetime,
+    source_id: UUID | None = None,
 ) -> None:
     """Add an Inbox entry for each user with one statement, and push it after the commit."""
     if not user_ids:
@@ -40,6 +41,7 @@ async def create_notifications(
         literal(title).label("title"),
         literal(body).label("body"),
         literal(deep_link).label("deep_link"),
+        literal(source_id, Uuid).label("source_id"),
         literal(now).label("created_at"),
     )
     inserted_rows = await session.execute(
@@ -53,6 +55,26 @@ async def create_notifications(
             PushMessage(user_id, title, body, deep_link, notification_id)
             for notification_id, user_id in inserted_rows
         ),
+    )
+
+
+async def revise_notifications(
+    session: AsyncSession, source_id: UUID, *, title: str, body: str
+) -> None:
+    """Reword the Inbox entries of a record, without another push."""
+    await session.execute(
+        update(Notification)
+        .filter_by(source_id=source_id)
+        .values(
+            title=_truncate_text(title, MAX_TITLE_LENGTH),
+            body=_truncate_text(body, MAX_BODY_LENGTH),
+        )
+    )
+
+
+async def mark_source_read(session: AsyncSession, source_id: UUID, *, now: datetime) -> None:
+    await session.execute(
+        update(Notification).filter_by(source_id=source_id, read_at=None).values(read_at=now)
     )
 
 

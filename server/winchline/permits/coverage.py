@@ -11,6 +11,8 @@ from winchline.accounts.models import BlanketPermit, Company
 from winchline.jobs.models import Job
 from winchline.jobs.oversize import DIMENSION_TOLERANCE, get_dimensions
 from winchline.jobs.rules import PermitStatus
+from winchline.jobs.transitions import UNSIGNED_STATUSES
+from winchline.jobs.viewers import NOW
 from winchline.permits.models import Permit
 
 
@@ -38,7 +40,11 @@ def _exceeds_limits(model: type[Permit | BlanketPermit]) -> ColumnElement[bool]:
 
 _IS_ISSUED = or_(Permit.status == PermitStatus.ISSUED, Permit.status == PermitStatus.DELIVERED)
 
-SCHEDULED_DATE = cast(func.timezone(Company.time_zone, Job.scheduled_at), Date)
+_IS_UNDELIVERED = or_(*(Job.status == status for status in UNSIGNED_STATUSES))
+# An overdue load travels after its scheduled date, and a blanket permit can expire in between.
+_TRIP_TIME = func.greatest(Job.scheduled_at, case((_IS_UNDELIVERED, NOW), else_=Job.accepted_at))
+
+TRIP_DATE = cast(func.timezone(Company.time_zone, _TRIP_TIME), Date)
 IS_REQUIRED = and_(Job.oversize, Permit.state == any_(Job.route_states))
 IS_BLANKET_OF_STATE = and_(
     BlanketPermit.company_id == Permit.company_id, BlanketPermit.state == Permit.state
@@ -46,7 +52,7 @@ IS_BLANKET_OF_STATE = and_(
 _ENABLED_BLANKET_COVERAGE = (
     select(
         case(
-            (BlanketPermit.expires_on < SCHEDULED_DATE, Coverage.EXPIRED.value),
+            (BlanketPermit.expires_on < TRIP_DATE, Coverage.EXPIRED.value),
             (_exceeds_limits(BlanketPermit), Coverage.LIMIT_EXCEEDED.value),
             else_=Coverage.COVERED.value,
         )

@@ -1,6 +1,7 @@
 """Reads of permits. Coverage is computed on every read, so it cannot go stale."""
 
 from collections.abc import Mapping, Sequence
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -11,7 +12,7 @@ from sqlalchemy.orm import Bundle
 from winchline.accounts.dependencies import Member
 from winchline.accounts.models import BlanketPermit
 from winchline.core.errors import NotFoundError
-from winchline.core.paging import PageParams, fetch_page
+from winchline.core.paging import PagedQuery, PageParams, SortColumn
 from winchline.core.sorting import build_enum_index
 from winchline.jobs.models import Job
 from winchline.jobs.oversize import (
@@ -23,6 +24,7 @@ from winchline.jobs.oversize import (
 )
 from winchline.jobs.queries import Driver, build_job_search_conditions, is_job_visible
 from winchline.jobs.rules import PermitStatus, RouteState
+from winchline.jobs.viewers import bind_time
 from winchline.permits.coverage import (
     BLANKET_COVERAGE,
     COVERAGE,
@@ -58,6 +60,7 @@ _SUMMARY_COLUMNS = (
 )
 _DETAIL_COLUMNS: tuple[Any, ...] = (
     *_SUMMARY_COLUMNS,
+    Permit.company_id,
     Permit.job_id,
     Permit.blocked_reason,
     Permit.pdf_key,
@@ -135,16 +138,20 @@ def _build_response(row: Mapping[Any, Any], user: Member) -> PermitResponse:
 
 
 async def list_job_permits(
-    session: AsyncSession, user: Member, job_id: UUID
+    session: AsyncSession, user: Member, job_id: UUID, now: datetime
 ) -> list[PermitResponse]:
     result = await session.execute(
-        _select_detail_rows(user).where(Job.id == job_id).order_by(_STATE_INDEX)
+        _select_detail_rows(user).where(Job.id == job_id).order_by(_STATE_INDEX), bind_time(now)
     )
     return [_build_response(row, user) for row in result.mappings()]
 
 
-async def load_permit(session: AsyncSession, user: Member, permit_id: UUID) -> PermitResponse:
-    result = await session.execute(_select_detail_rows(user).where(Permit.id == permit_id))
+async def load_permit(
+    session: AsyncSession, user: Member, permit_id: UUID, now: datetime
+) -> PermitResponse:
+    result = await session.execute(
+        _select_detail_rows(user).where(Permit.id == permit_id), bind_time(now)
+    )
     row = result.mappings().one_or_none()
     if row is None:
         raise PermitNotFoundError(permit_id)
@@ -174,18 +181,15 @@ async def list_permits(
     status: PermitStatus | None,
     search_words: Sequence[str],
     page: PageParams,
+    now: datetime,
 ) -> PermitPage:
     search_conditions = await build_job_search_conditions(session, user, search_words)
     statement = _select_detail_rows(user).where(_SCOPE_CONDITIONS[scope], *search_conditions)
     if status is not None:
         statement = statement.where(Permit.status == status)
-    rows = await fetch_page(
-        session,
-        statement,
-        sort_columns=[Job.scheduled_at, Job.ticket_number, _STATE_INDEX],
-        page=page,
-        descending=scope is PermitScope.FINISHED,
-    )
+    sort_columns: list[SortColumn] = [Job.scheduled_at, Job.ticket_number, _STATE_INDEX]
+    query = PagedQuery(statement, sort_columns, descending=scope is PermitScope.FINISHED)
+    rows = await query.fetch_page(session, page, **bind_time(now))
     return PermitPage(
         items=[_build_response(row, user) for row in rows.items],
         next_cursor=rows.next_cursor,

@@ -4,7 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from winchline.accounts.company_schemas import BlanketPermitResponse
+from winchline.accounts import company_service
+from winchline.accounts.company_schemas import BlanketPermitResponse, CompanyResponse, CompanyUpdate
 from winchline.accounts.dependencies import ActiveUser, AdminUser, OfficeUser
 from winchline.accounts.models import BlanketState
 from winchline.core.clock import Now
@@ -17,6 +18,7 @@ from winchline.core.storage import MediaStorage, Storage, generate_media_key
 from winchline.core.uploads import SINGLE_FILE_BODY, read_single_file
 from winchline.jobs.rules import PermitStatus
 from winchline.permits import queries, service, updates
+from winchline.permits.announcements import notify_coverage_losses
 from winchline.permits.rules import MAX_PDF_BYTES, PermitScope
 from winchline.permits.schemas import PermitCreate, PermitPage, PermitResponse, PermitUpdate
 
@@ -39,12 +41,13 @@ async def list_permits(
     session: DatabaseSession,
     page: PageQuery,
     search_words: SearchWords,
+    now: Now,
     scope: PermitScope = PermitScope.CURRENT,
     status: PermitStatus | None = None,
 ) -> PermitPage:
     """List permits, soonest job first. Those of finished jobs are listed latest first."""
     return await queries.list_permits(
-        session, user, scope=scope, status=status, search_words=search_words, page=page
+        session, user, scope=scope, status=status, search_words=search_words, page=page, now=now
     )
 
 
@@ -54,12 +57,14 @@ async def create_permit(
 ) -> PermitResponse:
     """Add a permit to a job. A job has one permit per state, so a repeat returns the first."""
     permit_id = await service.add_permit(session, user, body.job_id, body.state, now=now)
-    return await queries.load_permit(session, user, permit_id)
+    return await queries.load_permit(session, user, permit_id, now)
 
 
 @router.get("/permits/{permit_id}")
-async def get_permit(permit_id: UUID, user: ActiveUser, session: DatabaseSession) -> PermitResponse:
-    return await queries.load_permit(session, user, permit_id)
+async def get_permit(
+    permit_id: UUID, user: ActiveUser, session: DatabaseSession, now: Now
+) -> PermitResponse:
+    return await queries.load_permit(session, user, permit_id, now)
 
 
 @router.patch("/permits/{permit_id}")
@@ -92,10 +97,20 @@ async def upload_permit_pdf(
     now: Now,
 ) -> PermitResponse:
     # Answer 404 before the body is read.
-    await queries.load_permit(session, user, permit_id)
+    await queries.load_permit(session, user, permit_id, now)
     pdf_key = await _store_uploaded_pdf(request, session, storage)
     await service.attach_permit_pdf(session, user, permit_id, pdf_key, now=now)
-    return await queries.load_permit(session, user, permit_id)
+    return await queries.load_permit(session, user, permit_id, now)
+
+
+@router.patch("/company")
+async def update_company(
+    body: CompanyUpdate, admin: AdminUser, session: DatabaseSession, now: Now
+) -> CompanyResponse:
+    """Edit the company. A driver is notified if a blanket permit stops covering their load."""
+    async with notify_coverage_losses(session, admin, now=now):
+        await company_service.update_company(session, admin.company_id, body)
+    return await company_service.load_company_response(session, admin)
 
 
 @router.put(

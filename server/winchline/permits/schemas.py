@@ -66,6 +66,7 @@ class PermitJob(JobMeasurements):
 
 
 class PermitResponse(PermitSummary, PrintedDimensions):
+    company_id: UUID
     job_id: UUID
     job_status: JobStatus
     job: PermitJob

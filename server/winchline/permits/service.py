@@ -145,7 +145,8 @@ async def delete_permit(
 ) -> None:
     permit, job = await lock_permit(session, user, permit_id)
     check_job_action(job, JobAction.EDIT)
-    if PermitAction.DELETE not in (await load_permit(session, user, permit_id)).allowed_actions:
+    allowed_actions = (await load_permit(session, user, permit_id, now)).allowed_actions
+    if PermitAction.DELETE not in allowed_actions:
         raise PermitRequiredError(
             f"job_id={job.id} is oversize and its route includes state={permit.state}"
         )

@@ -11,14 +11,12 @@ from winchline.jobs.announcements import describe_load
 from winchline.jobs.models import Job
 from winchline.jobs.rules import PermitStatus, TimelineAction
 from winchline.jobs.transitions import JobAction, check_job_action
-from winchline.notifications.models import NotificationType
-from winchline.notifications.service import create_notifications
+from winchline.permits.announcements import notify_driver
 from winchline.permits.coverage import Coverage
 from winchline.permits.models import Permit
 from winchline.permits.queries import load_permit
 from winchline.permits.rules import (
     PermitAction,
-    describe_state,
     get_initial_status,
     get_next_status,
 )
@@ -89,7 +87,7 @@ async def update_permit(
 ) -> PermitResponse:
     permit, job = await lock_permit(session, user, permit_id)
     check_job_action(job, JobAction.EDIT)
-    previous = await load_permit(session, user, permit_id)
+    previous = await load_permit(session, user, permit_id, now)
 
     if request.blanket is not None and request.blanket != permit.blanket:
         _change_kind(permit, previous, is_blanket=request.blanket)
@@ -103,16 +101,10 @@ async def update_permit(
         TimelineAction.PERMIT_STATUS_CHANGED if has_new_status else TimelineAction.PERMIT_EDITED
     )
     await record_permit_change(session, user, permit, job, action, now)
-    updated = await load_permit(session, user, permit_id)
-    if job.driver_id is not None and (has_new_status or updated.coverage is not previous.coverage):
-        await create_notifications(
-            session,
-            user_ids=[job.driver_id],
-            notification_type=NotificationType.PERMIT_STATUS,
-            title=f"#{job.ticket_number}: {describe_state(permit.state)} permit "
-            f"{permit.status if has_new_status else 'changed'}",
-            body=_describe_permit(updated, job),
-            deep_link=f"/permits/{permit.id}",
-            now=now,
-        )
+    updated = await load_permit(session, user, permit_id, now)
+    has_new_terms = (updated.blanket, updated.coverage) != (previous.blanket, previous.coverage)
+    if has_new_status or has_new_terms:
+        change = permit.status if has_new_status else "changed"
+        body = _describe_permit(updated, job)
+        await notify_driver(session, permit, job, change=change, body=body, now=now)
     return updated

@@ -72,8 +72,10 @@ async def _exchange_heartbeats(websocket: WebSocket, subscriber: Subscriber) -> 
             subscriber.enqueue_message(_PING)
             continue
         missed_count = 0
-        if HeartbeatMessage.model_validate_json(text).type == "ping":
-            subscriber.enqueue_message(_PONG)
+        # Any message shows that the client is connected, and only a ping needs an answer.
+        with suppress(ValidationError):
+            if HeartbeatMessage.model_validate_json(text).type == "ping":
+                subscriber.enqueue_message(_PONG)
     return CloseCode.TIMEOUT
 
 

@@ -5,8 +5,8 @@ from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from winchline.assets.models import build_company_foreign_key
 from winchline.core.database import Base, UuidPrimaryKey
+from winchline.core.foreign_keys import build_company_foreign_key
 from winchline.core.photos import PhotoColumns
 from winchline.safety.questions import Answers, SafetyCategory
 from winchline.safety.rules import LOCATION_UNAVAILABLE_NOTE

@@ -71,6 +71,7 @@ class SafetyPhotoResponse(PhotoResponse):
 
 class SafetyReportSummary(Schema):
     id: UUID
+    company_id: UUID
     client_id: UUID
     category: SafetyCategory
     driver_id: UUID

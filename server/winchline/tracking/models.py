@@ -3,8 +3,8 @@ from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from winchline.assets.models import build_company_foreign_key
 from winchline.core.database import Base
+from winchline.core.foreign_keys import build_company_foreign_key
 
 
 class DriverPosition(Base):

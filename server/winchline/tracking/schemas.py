@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from winchline.core.paging import Page
 from winchline.core.schemas import Latitude, Longitude, Schema
 from winchline.jobs.schemas import TicketNumber
@@ -33,6 +35,7 @@ class DriverResponse(Schema):
     name: str
     phone: str | None
     job: DriverJob | None
+    assigned_job_count: int = Field(description="The jobs that the driver has not accepted yet")
     position: PositionResponse | None
 
 

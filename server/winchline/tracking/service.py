@@ -2,17 +2,18 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import Select, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from winchline.accounts.dependencies import Member
-from winchline.accounts.models import User, UserStatus
+from winchline.accounts.models import User
+from winchline.accounts.queries import IS_ACTIVE_DRIVER
 from winchline.assets.service import Trailer, Truck
 from winchline.core.errors import ConflictError
 from winchline.core.events import Audience, EventType, publish_events
 from winchline.core.paging import PageParams, fetch_page
-from winchline.core.roles import OFFICE_ROLES, UserRole
+from winchline.core.roles import OFFICE_ROLES
 from winchline.jobs.models import Job
 from winchline.jobs.rules import JobStatus
 from winchline.tracking.models import DriverPosition
@@ -39,8 +40,15 @@ async def _publish_drivers(
 async def update_position(
     session: AsyncSession, driver: Member, request: PositionRequest, *, now: datetime
 ) -> None:
-    # FOR SHARE waits for a request that is ending the job, so no position follows its deletion.
-    jobs = _select_job_ids_in_progress([driver.id]).order_by(Job.id).with_for_update(read=True)
+    # FOR SHARE waits for a request that is ending the job or removing the driver, so that no
+    # position follows its deletion.
+    jobs = (
+        _select_job_ids_in_progress([driver.id])
+        .join(User, User.id == Job.driver_id)
+        .where(IS_ACTIVE_DRIVER)
+        .order_by(Job.id)
+        .with_for_update(read=True)
+    )
     if await session.scalar(jobs) is None:
         raise NoJobInProgressError(f"driver_id={driver.id} has no job with status=in_progress")
     position = {"lat": request.lat, "lng": request.lng, "recorded_at": now}
@@ -88,14 +96,15 @@ async def _load_current_jobs(
 
 
 async def list_drivers(session: AsyncSession, user: Member, page: PageParams) -> DriverPage:
+    assigned_job_count = (
+        select(func.count())
+        .where(Job.driver_id == User.id, Job.status == JobStatus.ASSIGNED, Job.closed_at.is_(None))
+        .label("assigned_job_count")
+    )
     statement = (
-        select(User.id, User.name, User.phone, DriverPosition)
+        select(User.id, User.name, User.phone, assigned_job_count, DriverPosition)
         .outerjoin(DriverPosition, DriverPosition.driver_id == User.id)
-        .where(
-            User.company_id == user.company_id,
-            User.role == UserRole.DRIVER,
-            User.status == UserStatus.ACTIVE,
-        )
+        .where(User.company_id == user.company_id, IS_ACTIVE_DRIVER)
     )
     rows = await fetch_page(session, statement, sort_columns=[User.name, User.id], page=page)
     jobs = await _load_current_jobs(session, [row["id"] for row in rows.items])

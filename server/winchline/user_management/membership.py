@@ -71,4 +71,5 @@ async def remove_join_request(session: AsyncSession, user: User) -> None:
         raise UserNotPendingError(f"user_id={user.id} has status={user.status}; expected pending")
     former_company_id = user.company_id
     user.company_id = None
+    user.role = None
     await publish_user_change(session, user, former_company_id=former_company_id)

@@ -16,6 +16,7 @@ from winchline.accounts.user_service import (
     select_locked_users,
     select_user_responses,
 )
+from winchline.assets.models import Preset
 from winchline.core.errors import InvalidInputError, NotFoundError
 from winchline.core.events import Audience, EventType, publish_event
 from winchline.core.mail import OutboxMail
@@ -105,12 +106,12 @@ async def update_user(
     user = await lock_company_user(session, admin.company_id, user_id)
     role = changes.role or user.role
     status = changes.status or user.status
-    if status is UserStatus.PENDING:
+    if status is UserStatus.PENDING and user.status is not UserStatus.PENDING:
         raise InvalidInputError(
             "status=pending; expected active or inactive",
             fields={"status": "Expected active or inactive"},
         )
-    if role is None:
+    if status is UserStatus.ACTIVE and role is None:
         raise InvalidInputError(
             "role is required to approve a pending user", fields={"role": "Field required"}
         )
@@ -141,22 +142,16 @@ async def _close_company(session: AsyncSession, company_id: UUID, last_admin_id:
 
 
 async def _erase_personal_data(session: AsyncSession, user: User, *, now: datetime) -> None:
-    await revoke_credentials(session, user)
     await session.execute(delete(OutboxMail).where(OutboxMail.recipient == user.email))
     await session.execute(delete(Notification).where(Notification.user_id == user.id))
+    await session.execute(delete(Preset).where(Preset.driver_id == user.id))
     user.email = None
     user.phone = None
     user.password_hash = None
     user.deleted_at = now
 
 
-async def delete_account(session: AsyncSession, principal: Principal, *, now: datetime) -> None:
-    """Erase the account. A member's name remains on the company's tickets and safety reports."""
-    if principal.company_id is not None:
-        await _lock_company(session, principal.company_id)
-    user = await lock_current_user(session, principal.id)
-    await _erase_personal_data(session, user, now=now)
-
+async def _leave_company(session: AsyncSession, user: User, *, now: datetime) -> None:
     if user.company_id is None or user.status is UserStatus.PENDING:
         user.name = DELETED_USER_NAME
         await remove_join_request(session, user)
@@ -172,3 +167,13 @@ async def delete_account(session: AsyncSession, principal: Principal, *, now: da
         author_id=user.id,
         now=now,
     )
+
+
+async def delete_account(session: AsyncSession, principal: Principal, *, now: datetime) -> None:
+    """Erase the account. A member's name remains on the company's tickets and safety reports."""
+    if principal.company_id is not None:
+        await _lock_company(session, principal.company_id)
+    user = await lock_current_user(session, principal.id)
+    await revoke_credentials(session, user)
+    await _leave_company(session, user, now=now)
+    await _erase_personal_data(session, user, now=now)

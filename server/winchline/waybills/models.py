@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey, Identity, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from winchline.assets.models import build_company_foreign_key
 from winchline.core.database import Base, UuidPrimaryKey
+from winchline.core.foreign_keys import build_company_foreign_key
 from winchline.core.photos import PhotoColumns, list_missing_photo_ids, list_stored_photos
 
 

@@ -12,6 +12,7 @@ function buildDriver(overrides: Partial<DriverResponse> = {}): DriverResponse {
     id: 'driver-1',
     name: 'Nora Pike',
     phone: '(432) 555-0150',
+    assignedJobCount: 0,
     job: {
       id: 'job-1',
       ticketNumber: '1049',

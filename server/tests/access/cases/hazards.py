@@ -21,6 +21,10 @@ async def prepare_change(company):
 CASES = {
     "listHazards": AccessCase(MEMBERS, prepare_list),
     "createHazard": AccessCase(DRIVER, prepare_repeated_post),
-    "updateHazard": AccessCase(DRIVER, prepare_change, names_record=True),
-    "deleteHazard": AccessCase(MEMBERS, prepare_change, names_record=True),
+    "updateHazard": AccessCase(
+        DRIVER, prepare_change, names_record=True, is_private_to_driver=True
+    ),
+    "deleteHazard": AccessCase(
+        MEMBERS, prepare_change, names_record=True, is_private_to_driver=True
+    ),
 }

@@ -43,6 +43,7 @@ _RANKED_PATTERNS = [
     for rank, pattern in enumerate(patterns)
 ]
 
+_DIGIT = re.compile(r"\d")
 _TRAILING_UNIT = re.compile(
     r" (?:in )?(ft in|ft|feet|in|inches|lbs?|pounds|tons|m|cm|mm|meters|kgs?)$"
 )
@@ -58,6 +59,9 @@ class Column:
 
 
 def _match_header(index: int, header: str) -> Column | None:
+    # Every row is tested for headers. No header has a digit, and most other cells do.
+    if _DIGIT.search(header):
+        return None
     spaced_header = re.sub("(?<=[a-z])(?=[A-Z])", " ", header).replace("#", " number ")
     words = " ".join(re.findall(r"[^\W_]+", spaced_header.lower()))
     unit_match = _TRAILING_UNIT.search(words)

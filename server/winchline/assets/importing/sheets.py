@@ -104,10 +104,13 @@ def _read_workbook_rows(content: bytes) -> Iterator[SheetRow]:
             sheet.iter_rows(max_row=EXCEL_ROW_LIMIT, max_col=MAX_COLUMN_COUNT), start=1
         )
     )
+    previous_row = None
     for sheet_name, number, row in islice(rows, MAX_SCANNED_ROW_COUNT):
-        if any(map(attrgetter("value"), row)):
+        # openpyxl yields one tuple for all the rows of a gap, so it is scanned only once.
+        if row is not previous_row and any(map(attrgetter("value"), row)):
             cells = [_format_cell_value(cell.value, cell.number_format) for cell in row]
             yield SheetRow(sheet_name, number, cells)
+        previous_row = row
     if next(rows, None) is not None:
         raise TooManyRowsError
 
