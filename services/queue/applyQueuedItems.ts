@@ -17,7 +17,7 @@ export type SavedJob = Pick<
 >;
 
 /** The worst state among a job's unsent items; null when there are none. */
-export type JobQueueState = 'queued' | 'failed' | 'rejected' | null;
+type JobQueueState = 'queued' | 'failed' | 'rejected' | null;
 
 export type JobWithQueue<Job> = Job & { queueState: JobQueueState };
 

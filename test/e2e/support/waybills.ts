@@ -28,7 +28,7 @@ export async function drawSignature(page: Page) {
 }
 
 /** Completes the open signature screen. */
-export async function signWaybill(page: Page, signerName = 'R. Dunlap') {
+async function signWaybill(page: Page, signerName = 'R. Dunlap') {
   await page.getByRole('textbox', { name: 'Signer’s name' }).fill(signerName);
   await drawSignature(page);
   await page.getByRole('button', { name: 'Submit waybill' }).click();
