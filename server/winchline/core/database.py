@@ -5,13 +5,11 @@ from datetime import datetime
 from enum import StrEnum
 from functools import cache
 from http import HTTPMethod
-from selectors import EVENT_READ, DefaultSelector
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from fastapi import Depends, Request
-from sqlalchemy import AdaptedConnection, DateTime, Double, Enum, MetaData, Text, event
-from sqlalchemy.exc import DisconnectionError
+from sqlalchemy import DateTime, Double, Enum, MetaData, Text, event
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -20,6 +18,7 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
+from winchline.core.connection_pool import FairConnectionPool, check_connection_is_open
 from winchline.core.push import send_queued_push_messages
 from winchline.core.settings import DatabaseSettings
 
@@ -74,20 +73,10 @@ class Base(DeclarativeBase):
     }
 
 
-def _check_connection_is_open(connection: AdaptedConnection, *_pool_records: object) -> None:
-    """Make the pool replace a closed connection, without the round trip of pool_pre_ping.
-
-    The socket of an idle connection is readable only when PostgreSQL or a keepalive has closed it.
-    """
-    with DefaultSelector() as selector:
-        selector.register(connection.driver_connection.fileno(), EVENT_READ)
-        if selector.select(timeout=0):
-            raise DisconnectionError("the pooled connection was closed")
-
-
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     engine = create_async_engine(
         settings.sqlalchemy_url,
+        poolclass=FairConnectionPool,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
@@ -95,7 +84,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         hide_parameters=True,
         connect_args=CONNECTION_PARAMETERS,
     )
-    event.listen(engine.sync_engine, "checkout", _check_connection_is_open)
+    event.listen(engine.sync_engine, "checkout", check_connection_is_open)
     return engine
 
 
