@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   useForm,
   type Control,
@@ -10,11 +11,13 @@ import type { AnyObjectSchema, ObjectSchema } from 'yup';
 
 import { applyFieldErrors } from './applyFieldErrors';
 
-interface SubmitFormOptions<Values extends FieldValues> {
+interface SubmitFormOptions<Values extends FieldValues, Result> {
   schema: ObjectSchema<Values>;
   defaultValues: DefaultValues<NoInfer<Values>>;
   fieldByErrorCode?: Record<string, FieldPath<NoInfer<Values>>>;
-  onSubmit: (values: NoInfer<Values>) => Promise<unknown>;
+  onSubmit: (values: NoInfer<Values>) => Promise<Result>;
+  /** Runs once `hasUnsavedChanges` is false, if the form is still mounted. Leave the screen here. */
+  onSuccess?: (result: Result, values: NoInfer<Values>) => void;
 }
 
 export interface SubmitFormState {
@@ -28,23 +31,38 @@ export interface SubmitFormState {
 interface SubmitForm<Values extends FieldValues> extends SubmitFormState {
   control: Control<Values>;
   focusField: (name: FieldPath<Values>) => void;
+  setValues: (values: Values) => void;
 }
 
 /** A validated form that shows a failure of `onSubmit` and keeps what was typed. */
-export function useSubmitForm<Values extends FieldValues>({
+export function useSubmitForm<Values extends FieldValues, Result>({
   schema,
   defaultValues,
   fieldByErrorCode,
   onSubmit,
-}: SubmitFormOptions<Values>): SubmitForm<Values> {
+  onSuccess,
+}: SubmitFormOptions<Values, Result>): SubmitForm<Values> {
   const form = useForm<Values>({
     resolver: yupResolver(schema as AnyObjectSchema),
     defaultValues,
   });
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const [submission, setSubmission] = useState<{ result: Result; values: Values }>();
   const validateAndSubmit = form.handleSubmit((values) =>
-    onSubmit(values).catch((error) => applyFieldErrors(error, form, fieldByErrorCode)),
+    onSubmit(values).then(
+      (result) => setSubmission({ result, values }),
+      (error) => applyFieldErrors(error, form, fieldByErrorCode),
+    ),
   );
+
+  const reportSuccess = useEffectEvent((result: Result, values: Values) =>
+    onSuccess?.(result, values),
+  );
+  useEffect(() => {
+    if (submission) {
+      reportSuccess(submission.result, submission.values);
+    }
+  }, [submission]);
 
   function submit(): void {
     // The keyboard's return key still works while the button is busy.
@@ -57,7 +75,8 @@ export function useSubmitForm<Values extends FieldValues>({
     control: form.control,
     submit,
     focusField: form.setFocus,
-    hasUnsavedChanges: isDirty && !isSubmitting && !isSubmitSuccessful,
+    setValues: (values) => form.reset(values, { keepDefaultValues: true }),
+    hasUnsavedChanges: isDirty && !submission,
     isSubmitting,
     error: errors.root?.message,
   };

@@ -10,24 +10,17 @@ import {
   declineJoinRequest,
   listUsers,
   updateUser,
-  type ListUsersParams,
   type UserResponse,
   type UserUpdate,
 } from '../services/api/generated';
 import { fetchAllPages } from '../services/queries/paging';
 
-/** Everyone in the company who matches `filter`. Office and admin only. */
-export function useUsers(
-  filter: Pick<ListUsersParams, 'role' | 'status'> = {},
-): UseQueryResult<UserResponse[]> {
+/** Everyone in the company, join requests included. Office and admin only. */
+export function useUsers(): UseQueryResult<UserResponse[]> {
   return useQuery({
-    queryKey: ['users', 'list', filter],
-    queryFn: ({ signal }) => fetchAllPages((page) => listUsers({ ...filter, ...page }, { signal })),
+    queryKey: ['users', 'list'],
+    queryFn: ({ signal }) => fetchAllPages((page) => listUsers(page, { signal })),
   });
-}
-
-export function useActiveDrivers(): UseQueryResult<UserResponse[]> {
-  return useUsers({ role: 'driver', status: 'active' });
 }
 
 function useUserMutation<Input>(

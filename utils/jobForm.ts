@@ -90,30 +90,3 @@ export function buildJobFields(values: JobFormValues, timeZone: string): JobFiel
     notes: values.notes || null,
   };
 }
-
-/** Returns the entries of `current` that differ from those of `original`. */
-export function pickChanges<Values extends object>(
-  current: Values,
-  original: Values,
-): Partial<Values> {
-  const changes: Partial<Values> = {};
-  for (const key in current) {
-    if (JSON.stringify(current[key]) !== JSON.stringify(original[key])) {
-      changes[key] = current[key];
-    }
-  }
-  return changes;
-}
-
-/** False when a repeated `clientId` returned a job that was saved before the form last changed. */
-export function isJobAsRequested(job: JobDetail, fields: JobFields): boolean {
-  const requestedFields = { ...fields, routeStates: [...(fields.routeStates ?? [])].sort() };
-  const savedFields = {
-    ...job,
-    rate: job.rate ?? '',
-    oversize: job.isFlaggedOversize,
-    routeStates: [...job.routeStates].sort(),
-    scheduledAt: new Date(job.scheduledAt).toISOString(),
-  };
-  return Object.keys(pickChanges<JobFields>(requestedFields, savedFields)).length === 0;
-}

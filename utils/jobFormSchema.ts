@@ -16,7 +16,7 @@ function createTextSchema(maxLength = MAX_NAME_LENGTH): StringSchema<string> {
   return string()
     .defined()
     .trim()
-    .max(maxLength, `At most ${formatInteger(maxLength)} characters`);
+    .max(maxLength, `Use ${formatInteger(maxLength)} characters or fewer.`);
 }
 
 /** Accepts a blank, or text that `parseText` accepts. */
@@ -33,23 +33,23 @@ export function parseJobCount(text: string): ParseResult<number> {
   const count = /^\d+$/.test(text.trim()) ? Number(text) : 0;
   return count >= 1 && count <= MAX_RIG_MOVE_JOB_COUNT
     ? { value: count }
-    : { error: `Enter a number from 1 to ${MAX_RIG_MOVE_JOB_COUNT}` };
+    : { error: `Enter a number from 1 to ${MAX_RIG_MOVE_JOB_COUNT}.` };
 }
 
 export const jobFormSchema = object({
-  count: createParsedSchema(parseJobCount).required('Enter the number of loads'),
-  customer: createTextSchema().required('Enter the customer'),
+  count: createParsedSchema(parseJobCount).required('Enter the number of loads.'),
+  customer: createTextSchema().required('Enter the customer.'),
   poNumber: createTextSchema(),
-  rate: createParsedSchema(parseMoney).required('Enter the rate'),
-  pickup: createTextSchema().required('Enter the pickup location'),
+  rate: createParsedSchema(parseMoney).required('Enter the rate.'),
+  pickup: createTextSchema().required('Enter the pickup location.'),
   pickupCoordinates: createParsedSchema(parseCoordinates),
-  dropoff: createTextSchema().required('Enter the drop-off location'),
+  dropoff: createTextSchema().required('Enter the drop-off location.'),
   routeStates: array(string<RouteState>().required())
     .required()
-    .min(1, 'Choose at least one state'),
+    .min(1, 'Choose at least one state.'),
   date: string().required(),
   time: string().required(),
-  loadDesc: createTextSchema().required('Describe the load'),
+  loadDesc: createTextSchema().required('Describe the load.'),
   loadLengthFt: createMeasurementSchema('length'),
   loadWidthFt: createMeasurementSchema('width'),
   loadHeightFt: createMeasurementSchema('height'),

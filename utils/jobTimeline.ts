@@ -45,3 +45,9 @@ export function describeTimelineEntry(entry: TimelineEntryResponse): string {
   };
   return descriptions[entry.action];
 }
+
+/** "Assigned to D. Salas, by O. Reyes". Skips the permit and unit entries that follow from a change. */
+export function describeLatestChange({ timeline }: JobDetail): string | undefined {
+  const entry = timeline.findLast(({ action }) => !/^(permit|asset|oversize)_/.test(action));
+  return entry && `${describeTimelineEntry(entry)}, by ${formatShortName(entry.authorName)}`;
+}

@@ -24,12 +24,12 @@ function convertToDegrees([sign, degrees, minutes = '0', seconds = '0', hemisphe
 export function parseCoordinates(text: string): ParseResult<Coordinates> {
   const groups = COORDINATES_PATTERN.exec(collapseWhitespace(text).toUpperCase())?.slice(1);
   if (!groups) {
-    return { error: 'Enter latitude and longitude, like 31.7815, -103.3460' };
+    return { error: 'Enter latitude and longitude, like 31.7815, -103.3460.' };
   }
   const lat = convertToDegrees(groups.slice(0, GROUPS_PER_ANGLE));
   const lng = convertToDegrees(groups.slice(GROUPS_PER_ANGLE));
   const isInRange = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
   return isInRange
     ? { value: { lat, lng } }
-    : { error: 'That isn’t on the map. Latitude comes first' };
+    : { error: 'That isn’t on the map. Latitude comes first.' };
 }

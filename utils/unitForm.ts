@@ -5,6 +5,7 @@ import { createNameSchema } from './accountSchemas';
 import { formatDimension } from './dimensions';
 import { createMeasurementSchema, readFeet, readPounds } from './measurementSchemas';
 import { formatInteger } from './numbers';
+import { pickChanges } from './pickChanges';
 
 export const unitFormSchema = object({
   type: mixed<AssetType>().required(),
@@ -50,9 +51,6 @@ export function buildAssetRequest(values: UnitFormValues): AssetCreate {
   };
 }
 
-export function pickChangedFields(request: AssetCreate, originalAsset: AssetResponse): AssetUpdate {
-  const originalValues: Record<string, unknown> = { ...originalAsset };
-  return Object.fromEntries(
-    Object.entries(request).filter(([name, value]) => value !== originalValues[name]),
-  );
+export function pickChangedFields(request: AssetCreate, savedAsset: AssetResponse): AssetUpdate {
+  return pickChanges(request, buildAssetRequest(buildUnitFormValues(savedAsset)));
 }

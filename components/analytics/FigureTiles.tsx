@@ -16,7 +16,7 @@ export function FigureTiles({ analytics }: { analytics: Analytics }): ReactEleme
   const { revenuePerTicket, totalRevenue, approvalRate, neverReturnedRate } = analytics;
   const ticketSummary = joinDetails(
     formatCount(analytics.jobsByStatus.approved ?? 0, 'approved ticket'),
-    `${neverReturnedRate === null ? NO_VALUE : formatPercentage(neverReturnedRate)} never returned`,
+    neverReturnedRate !== null && `${formatPercentage(neverReturnedRate)} never returned`,
   );
   return (
     <>

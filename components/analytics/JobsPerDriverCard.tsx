@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import type { DriverJobCount } from '../../services/api/generated';
-import { formatShortName } from '../../utils/names';
 import { formatInteger } from '../../utils/numbers';
 import { formatCount } from '../../utils/text';
 import { ActionButton } from '../ui/ActionButton';
@@ -34,8 +33,8 @@ export function JobsPerDriverCard({ drivers }: { drivers: DriverJobCount[] }): R
           aria-label={`${driverName}: ${formatCount(count, 'job')}`}
           style={styles.row}
         >
-          <AppText variant="secondary" numberOfLines={1} style={styles.name}>
-            {formatShortName(driverName)}
+          <AppText variant="secondary" numberOfLines={2} style={styles.name}>
+            {driverName}
           </AppText>
           <View style={styles.track}>
             <View
@@ -63,8 +62,8 @@ export function JobsPerDriverCard({ drivers }: { drivers: DriverJobCount[] }): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { width: '32%' },
+  name: { width: '40%' },
   track: { flex: 1 },
   bar: { height: 8, minWidth: 8, borderRadius: radii.pill },
-  count: { minWidth: 40 },
+  count: { minWidth: 32 },
 });

@@ -21,10 +21,9 @@ export function ForgotPasswordScreen(): ReactElement {
   const form = useSubmitForm({
     schema,
     defaultValues: { email: params.email ?? '' },
-    async onSubmit({ email }) {
-      await requestPasswordReset({ email }, { isAnonymous: true });
-      router.navigate({ pathname: '/reset-password', params: { email } });
-    },
+    onSubmit: (values) => requestPasswordReset(values, { isAnonymous: true }),
+    onSuccess: (_response, { email }) =>
+      router.navigate({ pathname: '/reset-password', params: { email } }),
   });
 
   return (

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 
@@ -21,9 +21,8 @@ import { NEW_PASSWORD_FIELD_PROPS } from './accountFieldProps';
 
 const schema = object({ code: resetCodeSchema, password: newPasswordSchema });
 
-export function ResetPasswordScreen(): ReactElement {
+function ResetPasswordForm({ email }: { email: string }): ReactElement {
   const { session } = useServices();
-  const { email } = useLocalSearchParams<{ email: string }>();
   const form = useSubmitForm({
     schema,
     defaultValues: { code: '', password: '' },
@@ -78,4 +77,9 @@ export function ResetPasswordScreen(): ReactElement {
       />
     </SubmitFormScreen>
   );
+}
+
+export function ResetPasswordScreen(): ReactElement {
+  const { email } = useLocalSearchParams<{ email?: string }>();
+  return email ? <ResetPasswordForm email={email} /> : <Redirect href="/forgot-password" />;
 }

@@ -15,6 +15,8 @@ export const EMAIL_FIELD_PROPS = {
   inputMode: 'email',
   autoCapitalize: 'none',
   autoComplete: 'email',
+  // iOS saves a password only beside a field of this type.
+  textContentType: 'username',
   autoCorrect: false,
 } satisfies TextFieldProps;
 

@@ -14,12 +14,13 @@ export function BoardHeader(): ReactElement {
   const { companyName } = useCurrentUser();
   const unreviewedReportCount = useUnreviewedReportCount();
   const isOnline = useIsOnline();
-  const socketStatus = useIsLive() ? 'Live' : 'Connecting…';
+  // A long company name is cut off, so it never precedes a warning that the data may be old.
+  const onlineSubtitle = useIsLive() ? joinDetails(companyName, 'Live') : 'Connecting…';
 
   return (
     <TabHeader
       title="Board"
-      subtitle={joinDetails(companyName, isOnline ? socketStatus : 'Saved data')}
+      subtitle={isOnline ? onlineSubtitle : 'Showing saved data'}
       actions={
         <>
           <IconButton

@@ -20,8 +20,8 @@ export function EmptyBoard(): ReactElement {
     return (
       <EmptyView
         drawing={<EmptyDrawing name="noJobs" />}
-        title="The board is clear"
-        message="Every job is finished. Past tickets are in the history."
+        title="The Board is clear"
+        message="Every job is finished and in the history."
         action={{
           label: 'View history',
           variant: 'outline',

@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { useAllAssets } from '../../hooks/useAssets';
+import { useDrivers } from '../../hooks/useDrivers';
 import { useAccessLevel } from '../../hooks/useSession';
-import { useActiveDrivers } from '../../hooks/useUsers';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -29,7 +29,7 @@ export function FirstSteps(): ReactElement {
   const router = useRouter();
   const isAdmin = useAccessLevel() === 'admin';
   const hasTruck = useAllAssets().data?.some((asset) => asset.type === 'truck');
-  const hasDriver = Boolean(useActiveDrivers().data?.length);
+  const hasDriver = Boolean(useDrivers().data?.length);
 
   return (
     <>

@@ -5,7 +5,7 @@ import { useCompany } from '../../hooks/useCompany';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useUsers } from '../../hooks/useUsers';
 import type { UserResponse } from '../../services/api/generated';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, matchesSearch } from '../../utils/text';
 import { getTimeZoneName } from '../../utils/timeZones';
 import { IconButton } from '../ui/IconButton';
 import { NoResultsView } from '../ui/NoResultsView';
@@ -18,10 +18,7 @@ import { MemberRow } from './MemberRow';
 
 /** Lists active people, then deactivated ones. Join requests are left out. */
 function searchMembers(users: UserResponse[], searchText: string): UserResponse[] {
-  const term = searchText.trim().toLowerCase();
-  const matches = users.filter(({ name, email }) =>
-    `${name} ${email}`.toLowerCase().includes(term),
-  );
+  const matches = users.filter(({ name, email }) => matchesSearch(`${name} ${email}`, searchText));
   return [
     ...matches.filter(({ status }) => status === 'active'),
     ...matches.filter(({ status }) => status === 'inactive'),

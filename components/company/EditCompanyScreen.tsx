@@ -21,8 +21,8 @@ function EditCompanyForm({ company }: { company: CompanyResponse }): ReactElemen
     async onSubmit(values) {
       await companyUpdate.mutateAsync(values);
       showSuccessToast('Company saved');
-      goBack();
     },
+    onSuccess: goBack,
   });
 
   return (

@@ -1,14 +1,15 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useAssetPages } from '../../hooks/useAssets';
+import { formatCount } from '../../utils/text';
 import { FleetDriversSection } from '../liveFleet/FleetDriversSection';
 import { FleetMapSection } from '../liveFleet/FleetMapSection';
 import { IconButton } from '../ui/IconButton';
 import { ScreenContainer } from '../ui/ScreenContainer';
-import { SearchInput } from '../ui/SearchInput';
 import { SectionTabs } from '../ui/SectionTabs';
 import { TabHeader } from '../ui/TabHeader';
+import { useHeaderSearch } from '../ui/useHeaderSearch';
 import { FleetUnitsSection } from './FleetUnitsSection';
 import { UNIT_FILTER_PARAMS } from './unitFilters';
 
@@ -22,41 +23,34 @@ export function FleetScreen(): ReactElement {
   const router = useRouter();
   const params = useLocalSearchParams<{ section?: string }>();
   const section = SECTIONS.find(({ value }) => value === params.section)?.value ?? 'units';
-  const [searchText, setSearchText] = useState<string | null>(null);
+  const { isSearching, searchText, searchButton, searchInput } = useHeaderSearch(
+    section === 'units'
+      ? { button: 'Search units', input: 'Search by unit number' }
+      : { button: 'Search drivers', input: 'Search by name' },
+  );
   const counts = useAssetPages(UNIT_FILTER_PARAMS.all).data?.pages[0]?.counts;
-  const isSearching = section === 'units' && searchText !== null;
+  const subtitle = counts
+    ? `${formatCount(counts.available, 'unit')} available · ${counts.inUse} in use`
+    : 'Units and drivers';
 
-  const unitActions = isSearching ? (
-    <IconButton icon="close" label="Close search" onPress={() => setSearchText(null)} />
-  ) : (
+  const actions = (
     <>
-      <IconButton
-        icon="download-outline"
-        label="Import units"
-        onPress={() => router.navigate('/units/import')}
-      />
-      <IconButton icon="search-outline" label="Search units" onPress={() => setSearchText('')} />
+      {section === 'units' && !isSearching && (
+        <IconButton
+          icon="download-outline"
+          label="Import units"
+          onPress={() => router.navigate('/units/import')}
+        />
+      )}
+      {(section !== 'map' || isSearching) && searchButton}
     </>
   );
 
   return (
     <ScreenContainer
       header={
-        <TabHeader
-          title="Fleet"
-          subtitle={
-            counts ? `${counts.available} available · ${counts.inUse} in use` : 'Units and drivers'
-          }
-          actions={section === 'units' && unitActions}
-        >
-          {isSearching ? (
-            <SearchInput
-              label="Search by unit number"
-              value={searchText}
-              onChangeText={setSearchText}
-              autoFocus
-            />
-          ) : (
+        <TabHeader title="Fleet" subtitle={subtitle} actions={actions}>
+          {searchInput ?? (
             <SectionTabs
               options={SECTIONS}
               value={section}
@@ -66,8 +60,8 @@ export function FleetScreen(): ReactElement {
         </TabHeader>
       }
     >
-      {section === 'units' && <FleetUnitsSection searchText={searchText ?? ''} />}
-      {section === 'drivers' && <FleetDriversSection />}
+      {section === 'units' && <FleetUnitsSection searchText={searchText} />}
+      {section === 'drivers' && <FleetDriversSection searchText={searchText} />}
       {section === 'map' && <FleetMapSection />}
     </ScreenContainer>
   );

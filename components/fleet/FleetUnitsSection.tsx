@@ -40,7 +40,7 @@ function EmptyFleetView(): ReactElement {
 export function FleetUnitsSection({ searchText }: { searchText: string }): ReactElement {
   const router = useRouter();
   const [filter, setFilter] = useState<UnitFilter>('all');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const search = useDebouncedValue(searchText) || undefined;
   const query = useAssetPages({ ...UNIT_FILTER_PARAMS[filter], search });
 
   const counts = query.data?.pages[0]?.counts;
@@ -58,6 +58,7 @@ export function FleetUnitsSection({ searchText }: { searchText: string }): React
         renderItem={(asset) => (
           <UnitCard asset={asset} onPress={() => router.navigate(`/units/${asset.id}`)} />
         )}
+        scrollResetKey={search}
         header={
           !isFleetEmpty && (
             <FilterChips

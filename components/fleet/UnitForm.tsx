@@ -41,6 +41,7 @@ export function UnitForm({ title, defaultValues, saveAsset }: UnitFormProps): Re
     defaultValues,
     fieldByErrorCode: { unit_number_taken: 'unitNumber', asset_in_use: 'type' },
     onSubmit: saveUnit,
+    onSuccess: goBack,
   });
   const { control } = form;
   const { field: typeField, fieldState: typeState } = useController({ control, name: 'type' });
@@ -48,7 +49,6 @@ export function UnitForm({ title, defaultValues, saveAsset }: UnitFormProps): Re
   async function saveUnit(values: UnitFormValues): Promise<void> {
     const asset = await saveMutation.mutateAsync(buildAssetRequest(values));
     showSuccessToast(`${asset.unitNumber} saved`);
-    goBack();
   }
 
   return (

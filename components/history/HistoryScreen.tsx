@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useJobHistory } from '../../hooks/useJobs';
+import { useIsOfficeUser } from '../../hooks/useSession';
 import type { JobStatus, ListJobsParams } from '../../services/api/generated';
 import { getPagedItems } from '../../services/queries/paging';
 import { EmptyDrawing } from '../drawings/EmptyDrawing';
+import { ExportTicketsButton } from '../exports/ExportTicketsButton';
 import { JobCard } from '../jobs/JobCard';
 import { DetailHeader } from '../ui/DetailHeader';
 import { EmptyView } from '../ui/EmptyView';
@@ -32,6 +34,7 @@ function buildFilters(status: JobStatus | null, search: string): ListJobsParams 
 }
 
 export function HistoryScreen(): ReactElement {
+  const isOfficeUser = useIsOfficeUser();
   const [status, setStatus] = useState<JobStatus | null>(null);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
@@ -43,6 +46,7 @@ export function HistoryScreen(): ReactElement {
         <DetailHeader
           title="History"
           subtitle={search && !status ? 'Searching every job' : 'Finished jobs, latest first'}
+          actions={isOfficeUser && <ExportTicketsButton />}
         >
           <SearchInput
             label="Search jobs"
@@ -68,7 +72,7 @@ export function HistoryScreen(): ReactElement {
             <EmptyView
               drawing={<EmptyDrawing name="noJobs" />}
               title={`No ${status ?? 'finished'} jobs yet`}
-              message="A ticket moves here once it is approved, rejected or cancelled."
+              message="A job moves here once it is approved, rejected or cancelled."
             />
           )
         }

@@ -1,24 +1,24 @@
 import { useState, type ReactElement } from 'react';
 
-import { useJobMutation } from '../../hooks/useJobs';
 import { assignJob } from '../../services/api/generated';
 import { useDriverOptions } from '../jobs/useDriverOptions';
 import { ActionButton } from '../ui/ActionButton';
 import { SelectSheet } from '../ui/SelectSheet';
-import { useSheetMutation } from '../ui/useSheetMutation';
 import type { JobSheetProps } from './jobSheetProps';
+import { useJobSheetMutation } from './useJobSheetMutation';
 
 const BREAKDOWN_MESSAGE =
   'This load is rolling. Its units are released, and the driver you choose accepts it again.';
 
-export function AssignDriverSheet({ job, isVisible, onClose }: JobSheetProps): ReactElement {
+export function AssignDriverSheet(props: JobSheetProps): ReactElement {
+  const { job, isVisible } = props;
   const [driverId, setDriverId] = useState<string | null>(null);
   const driverOptions = useDriverOptions();
-  const { send, sheetProps } = useSheetMutation({
-    mutation: useJobMutation(() => assignJob(job.id, { driverId })),
+  const { send, sheetProps } = useJobSheetMutation(props, {
+    sendRequest: (params) => assignJob(job.id, { driverId }, params),
     successMessage: `#${job.ticketNumber} assigned`,
-    onClose,
   });
+  const driverName = driverOptions.options.find(({ value }) => value === driverId)?.label;
   const verb = job.driverId ? 'Reassign' : 'Assign';
 
   return (
@@ -32,9 +32,9 @@ export function AssignDriverSheet({ job, isVisible, onClose }: JobSheetProps): R
       onSelect={setDriverId}
       footer={
         <ActionButton
-          label={verb}
+          label={driverName ? `${verb} to ${driverName}` : verb}
           isBusy={sheetProps.isBusy}
-          isDisabled={driverId === null}
+          isDisabled={!driverName}
           shouldGrow
           onPress={send}
         />

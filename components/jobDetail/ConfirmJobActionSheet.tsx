@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useJobMutation } from '../../hooks/useJobs';
 import { approveJob, assignJob, cancelJob, type JobDetail } from '../../services/api/generated';
 import { formatMoney } from '../../utils/money';
 import { ConfirmSheet, type ConfirmSheetProps } from '../ui/ConfirmSheet';
-import { useSheetMutation } from '../ui/useSheetMutation';
 import type { JobSheetProps } from './jobSheetProps';
+import { useJobSheetMutation } from './useJobSheetMutation';
 
 export const CONFIRMED_ACTIONS = ['approve', 'unassign', 'cancel'] as const;
 
@@ -13,7 +12,7 @@ type ConfirmedAction = (typeof CONFIRMED_ACTIONS)[number];
 
 interface Confirmation extends Omit<ConfirmSheetProps, 'isVisible' | 'onConfirm' | 'onClose'> {
   successMessage: string;
-  sendRequest: () => Promise<JobDetail>;
+  sendRequest: (params: { version: number }) => Promise<JobDetail>;
 }
 
 function getConfirmation(action: ConfirmedAction, job: JobDetail): Confirmation {
@@ -26,7 +25,7 @@ function getConfirmation(action: ConfirmedAction, job: JobDetail): Confirmation 
           'The ticket is ready to bill and its units are released. It can’t be edited afterward.',
         confirmLabel: 'Approve',
         successMessage: `${ticket} approved`,
-        sendRequest: () => approveJob(job.id),
+        sendRequest: (params) => approveJob(job.id, params),
       };
     case 'unassign':
       return {
@@ -34,7 +33,7 @@ function getConfirmation(action: ConfirmedAction, job: JobDetail): Confirmation 
         message: `The job goes back to Open and ${job.driverName ?? 'the driver'} is told.`,
         confirmLabel: 'Unassign',
         successMessage: `${ticket} is open again`,
-        sendRequest: () => assignJob(job.id, { driverId: null }),
+        sendRequest: (params) => assignJob(job.id, { driverId: null }, params),
       };
     case 'cancel':
       return {
@@ -46,22 +45,16 @@ function getConfirmation(action: ConfirmedAction, job: JobDetail): Confirmation 
         cancelLabel: 'Keep job',
         isDestructive: true,
         successMessage: `${ticket} cancelled`,
-        sendRequest: () => cancelJob(job.id),
+        sendRequest: (params) => cancelJob(job.id, params),
       };
   }
 }
 
-export function ConfirmJobActionSheet({
-  action,
-  job,
-  isVisible,
-  onClose,
-}: JobSheetProps & { action: ConfirmedAction }): ReactElement {
+export function ConfirmJobActionSheet(
+  props: JobSheetProps & { action: ConfirmedAction },
+): ReactElement {
+  const { action, job, isVisible } = props;
   const { sendRequest, successMessage, ...wording } = getConfirmation(action, job);
-  const { send, sheetProps } = useSheetMutation({
-    mutation: useJobMutation(sendRequest),
-    successMessage,
-    onClose,
-  });
+  const { send, sheetProps } = useJobSheetMutation(props, { sendRequest, successMessage });
   return <ConfirmSheet {...wording} {...sheetProps} isVisible={isVisible} onConfirm={send} />;
 }

@@ -34,7 +34,7 @@ export function JobNotices({ job }: { job: JobWithQueue<JobDetail> }): ReactElem
       {job.status === 'rejected' && (
         <Notice
           tone="danger"
-          title={job.closedAt ? 'This ticket was rejected' : 'The waybill needs a correction'}
+          title={job.closedAt ? 'Ticket rejected and closed' : 'Waybill returned for correction'}
           message={job.rejectReason ?? undefined}
         />
       )}

@@ -24,8 +24,12 @@ export function OfficeJobActions({
   onCloseMenu,
 }: OfficeJobActionsProps): ReactElement {
   const [openAction, setOpenAction] = useState<JobAction | null>(null);
-  const { buttons, menuActions } = useOfficeActions(job, setOpenAction);
-  const sheetProps = { job, onClose: () => setOpenAction(null) };
+  const [openedVersion, setOpenedVersion] = useState(job.version);
+  const { buttons, menuActions } = useOfficeActions(job, (action) => {
+    setOpenAction(action);
+    setOpenedVersion(job.version);
+  });
+  const sheetProps = { job, openedVersion, onClose: () => setOpenAction(null) };
 
   return (
     <>
@@ -36,7 +40,7 @@ export function OfficeJobActions({
       </ActionBar>
       <ActionSheet
         isVisible={isMenuOpen}
-        title={`Ticket #${job.ticketNumber}`}
+        title={`Job #${job.ticketNumber}`}
         actions={menuActions}
         onClose={onCloseMenu}
       />

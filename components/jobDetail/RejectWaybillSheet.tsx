@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { useJobMutation } from '../../hooks/useJobs';
 import { rejectJob } from '../../services/api/generated';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { ReasonSheet } from '../ui/ReasonSheet';
-import { useSheetMutation } from '../ui/useSheetMutation';
 import type { JobSheetProps } from './jobSheetProps';
+import { useJobSheetMutation } from './useJobSheetMutation';
 
 const COMMON_REASONS = [
   'Photo is unreadable',
@@ -21,18 +20,13 @@ interface RejectWaybillSheetProps extends JobSheetProps {
   canReturn: boolean;
 }
 
-export function RejectWaybillSheet({
-  job,
-  canReturn,
-  isVisible,
-  onClose,
-}: RejectWaybillSheetProps): ReactElement {
+export function RejectWaybillSheet(props: RejectWaybillSheetProps): ReactElement {
+  const { job, canReturn, isVisible } = props;
   const [isCloseSelected, setIsCloseSelected] = useState(false);
   const shouldCloseJob = isCloseSelected || !canReturn;
-  const { send, sheetProps } = useSheetMutation({
-    mutation: useJobMutation((reason: string) => rejectJob(job.id, { reason, shouldCloseJob })),
-    successMessage: `#${job.ticketNumber} ${shouldCloseJob ? 'closed' : 'sent back to the driver'}`,
-    onClose,
+  const { send, sheetProps } = useJobSheetMutation<string>(props, {
+    sendRequest: (params, reason) => rejectJob(job.id, { reason, shouldCloseJob }, params),
+    successMessage: `#${job.ticketNumber} ${shouldCloseJob ? 'rejected and closed' : 'returned for correction'}`,
   });
 
   return (

@@ -50,7 +50,7 @@ export function DispatchFields({
         <TimeField
           label={`Time (${getTimeZoneAbbreviation(timeZone, scheduledAt)})`}
           value={timeField.value}
-          warning={Date.parse(scheduledAt) < openedAtMs ? 'Already passed' : undefined}
+          warning={Date.parse(scheduledAt) < openedAtMs ? 'Already passed.' : undefined}
           onChange={timeField.onChange}
         />
       </ColumnRow>

@@ -1,14 +1,13 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
-import { applyFieldErrors } from '../../hooks/applyFieldErrors';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useJob, useJobMutation } from '../../hooks/useJobs';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { hasErrorCode } from '../../services/api/apiError';
 import { updateJob, type JobDetail, type JobUpdate } from '../../services/api/generated';
-import { buildJobFields, getJobValues, pickChanges } from '../../utils/jobForm';
+import { buildJobFields, getJobValues } from '../../utils/jobForm';
 import { jobFormSchema, type JobFormValues } from '../../utils/jobFormSchema';
+import { pickChanges } from '../../utils/pickChanges';
 import { showSuccessToast } from '../ui/toast';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { JobForm } from './JobForm';
@@ -23,43 +22,41 @@ export function EditJobForm({ job, timeZone }: EditJobFormProps): ReactElement {
   // The version that the form shows. `job` can be newer, because live events refetch it.
   const [baseJob, setBaseJob] = useState(job);
   const baseValues = getJobValues(baseJob, timeZone);
-  const form = useForm<JobFormValues>({
-    resolver: yupResolver(jobFormSchema),
+  const form = useSubmitForm({
+    schema: jobFormSchema,
     defaultValues: baseValues,
+    onSubmit: (values) => saveChanges(values).then(() => showSuccessToast('Changes saved')),
+    onSuccess: goBack,
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
+  const { discardSheet } = useDiscardGuard(form.hasUnsavedChanges);
   const { refetch } = useJob(job.id);
   const mutation = useJobMutation((changes: JobUpdate) => updateJob(job.id, changes));
 
-  async function mergeLatestVersion(): Promise<void> {
-    const { data: latestJob = job } = await refetch();
-    const typedValues = pickChanges(form.getValues(), baseValues);
-    setBaseJob(latestJob);
-    form.reset(
-      { ...getJobValues(latestJob, timeZone), ...typedValues },
-      { keepDefaultValues: true },
-    );
+  /** Leaves out untouched fields, because the form shows coordinates and dimensions rounded. */
+  function buildChanges(values: JobFormValues, savedJob: JobDetail): JobUpdate {
+    const savedFields = buildJobFields(getJobValues(savedJob, timeZone), timeZone);
+    return pickChanges(buildJobFields(values, timeZone), savedFields);
   }
 
   async function saveChanges(values: JobFormValues): Promise<void> {
-    // Untouched fields are not sent, because the form shows coordinates and dimensions rounded.
-    const changes = pickChanges(
-      buildJobFields(values, timeZone),
-      buildJobFields(baseValues, timeZone),
-    );
     try {
-      await mutation.mutateAsync({ ...changes, version: baseJob.version });
+      await mutation.mutateAsync({ ...buildChanges(values, baseJob), version: baseJob.version });
     } catch (error) {
-      if (hasErrorCode(error, 'stale_version')) {
-        await mergeLatestVersion();
+      if (!hasErrorCode(error, 'stale_version')) {
+        throw error;
       }
-      applyFieldErrors(error, form);
-      return;
+      const { data: latestJob = job } = await refetch({ throwOnError: true });
+      const mergedValues = {
+        ...getJobValues(latestJob, timeZone),
+        ...pickChanges(values, baseValues),
+      };
+      // Nothing is left to save when the newer version is this edit, whose response was lost.
+      if (Object.keys(buildChanges(mergedValues, latestJob)).length > 0) {
+        setBaseJob(latestJob);
+        form.setValues(mergedValues);
+        throw error;
+      }
     }
-    showSuccessToast('Changes saved');
-    allowLeaving();
-    goBack();
   }
 
   return (
@@ -69,9 +66,9 @@ export function EditJobForm({ job, timeZone }: EditJobFormProps): ReactElement {
         timeZone={timeZone}
         job={job}
         submitLabel="Save changes"
-        isSubmitting={isSubmitting}
-        error={errors.root?.message}
-        onSubmit={form.handleSubmit(saveChanges)}
+        isSubmitting={form.isSubmitting}
+        error={form.error}
+        onSubmit={form.submit}
       />
       {discardSheet}
     </>

@@ -1,22 +1,17 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { v4 as createUuid } from 'uuid';
 
 import { useJobMutation } from '../../hooks/useJobs';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
-import { createJob, type JobCreate, type JobDetail } from '../../services/api/generated';
-import {
-  buildJobFields,
-  getBlankJobValues,
-  getDuplicateJobValues,
-  isJobAsRequested,
-} from '../../utils/jobForm';
+import type { JobDetail } from '../../services/api/generated';
+import { createNewJobSaver } from '../../services/jobs/createNewJobSaver';
+import { buildJobFields, getBlankJobValues, getDuplicateJobValues } from '../../utils/jobForm';
 import { jobFormSchema, parseJobCount, type JobFormValues } from '../../utils/jobFormSchema';
 import { FormTextField } from '../ui/FormTextField';
 import { Panel } from '../ui/Panel';
 import { SectionHeading } from '../ui/SectionHeading';
-import { showErrorToast, showSuccessToast } from '../ui/toast';
+import { showSuccessToast } from '../ui/toast';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { JobForm } from './JobForm';
 
@@ -28,9 +23,8 @@ interface NewJobFormProps {
 
 export function NewJobForm({ timeZone, sourceJob }: NewJobFormProps): ReactElement {
   const router = useRouter();
-  // One id for every attempt, so that a retry after a lost response creates nothing twice.
-  const [clientId] = useState(() => createUuid());
-  const mutation = useJobMutation<JobCreate>(createJob);
+  const [newJobSaver] = useState(createNewJobSaver);
+  const mutation = useJobMutation(newJobSaver);
   const { control, submit, hasUnsavedChanges, isSubmitting, error } = useSubmitForm({
     schema: jobFormSchema,
     defaultValues: sourceJob
@@ -38,30 +32,24 @@ export function NewJobForm({ timeZone, sourceJob }: NewJobFormProps): ReactEleme
       : getBlankJobValues(timeZone),
     fieldByErrorCode: { driver_unavailable: 'driverId' },
     onSubmit: saveJobs,
+    onSuccess: showSavedJobs,
   });
   const { discardSheet } = useDiscardGuard(hasUnsavedChanges);
   const count = parseJobCount(useWatch({ control, name: 'count' })).value ?? 1;
 
-  async function saveJobs(values: JobFormValues): Promise<void> {
-    const fields = { ...buildJobFields(values, timeZone), driverId: values.driverId };
-    const isRetry = mutation.isError;
-    const job = await mutation.mutateAsync({ ...fields, clientId, count });
+  function saveJobs(values: JobFormValues): Promise<JobDetail> {
+    const { driverId } = values;
+    return mutation.mutateAsync({ ...buildJobFields(values, timeZone), driverId, count });
+  }
 
-    if (isRetry && !isJobAsRequested(job, fields)) {
-      showErrorToast(
-        `#${job.ticketNumber} was already saved`,
-        'Your first try went through. Edit the job to add your later changes.',
-      );
-    } else if (count > 1) {
-      showSuccessToast(`${count} jobs created`, `Starting at #${job.ticketNumber}`);
-    } else {
-      showSuccessToast('Job created');
-    }
-
-    if (count > 1) {
+  function showSavedJobs(firstJob: JobDetail, values: JobFormValues): void {
+    const savedCount = Number(values.count);
+    if (savedCount > 1) {
+      showSuccessToast(`${savedCount} jobs created`, `Starting at #${firstJob.ticketNumber}`);
       router.dismissTo('/board');
     } else {
-      router.replace(`/jobs/${job.id}`);
+      showSuccessToast('Job created');
+      router.replace(`/jobs/${firstJob.id}`);
     }
   }
 

@@ -39,7 +39,7 @@ export function PickupCoordinatesField({ control }: JobFieldsProps): ReactElemen
         placeholder="31.7815, -103.3460"
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
-        warning={isLongitudeEast ? 'A US longitude starts with a minus sign' : undefined}
+        warning={isLongitudeEast ? 'A US longitude starts with a minus sign.' : undefined}
       />
       <ActionButton
         variant="outline"

@@ -26,7 +26,9 @@ export function RouteFields({ control }: JobFieldsProps): ReactElement {
 
   function toggleState(state: RouteState): void {
     const otherStates = field.value.filter((selectedState) => selectedState !== state);
-    field.onChange(field.value.includes(state) ? otherStates : [...otherStates, state]);
+    const states = field.value.includes(state) ? otherStates : [...otherStates, state];
+    // In the server's order, so that the same states never count as a change.
+    field.onChange(Object.values(RouteState).filter((candidate) => states.includes(candidate)));
   }
 
   return (

@@ -1,5 +1,7 @@
 import { useDrivers } from '../../hooks/useDrivers';
+import type { DriverResponse } from '../../services/api/generated';
 import { getErrorMessage } from '../../services/api/getErrorMessage';
+import { describeAssignedJobs } from '../../utils/driverLabels';
 import { joinDetails } from '../../utils/text';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import type { SelectOption } from '../ui/SelectSheet';
@@ -10,7 +12,21 @@ interface DriverOptions {
   emptyMessage?: string;
 }
 
-/** The active drivers as choices, those with no load in progress first. */
+function countJobs({ job, assignedJobCount }: DriverResponse): number {
+  return assignedJobCount + (job ? 1 : 0);
+}
+
+function describeWorkload(driver: DriverResponse): string {
+  const { job, assignedJobCount } = driver;
+  return job
+    ? joinDetails(
+        `On #${job.ticketNumber}`,
+        assignedJobCount > 0 ? `${assignedJobCount} more assigned` : job.loadDesc,
+      )
+    : describeAssignedJobs(driver);
+}
+
+/** The active drivers as choices, those with the fewest jobs first. */
 export function useDriverOptions(): DriverOptions {
   const { data: drivers, error } = useDrivers();
   if (!drivers) {
@@ -22,13 +38,13 @@ export function useDriverOptions(): DriverOptions {
   if (drivers.length === 0) {
     return { options: [], emptyMessage: 'No drivers yet. They join with your company code.' };
   }
-  const sortedDrivers = [...drivers.filter(({ job }) => !job), ...drivers.filter(({ job }) => job)];
+  const sortedDrivers = [...drivers].sort((first, second) => countJobs(first) - countJobs(second));
   return {
-    options: sortedDrivers.map(({ id, name, job }) => ({
-      value: id,
-      label: name,
-      description: job ? joinDetails(`On #${job.ticketNumber}`, job.loadDesc) : 'Not on a load',
-      leading: <InitialsAvatar name={name} />,
+    options: sortedDrivers.map((driver) => ({
+      value: driver.id,
+      label: driver.name,
+      description: describeWorkload(driver),
+      leading: <InitialsAvatar name={driver.name} />,
     })),
   };
 }

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { DriverResponse } from '../../services/api/generated';
-import { joinDetails } from '../../utils/text';
+import { describeAssignedJobs } from '../../utils/driverLabels';
 import { formatJobUnits } from '../../utils/jobLabels';
+import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { Panel } from '../ui/Panel';
@@ -21,7 +22,7 @@ export function DriverCard({ driver, nowMs, onPress }: DriverCardProps): ReactEl
   const { name, job } = driver;
   const details = job
     ? [joinDetails(`#${job.ticketNumber}`, job.loadDesc), formatJobUnits(job)]
-    : ['No job in progress'];
+    : [describeAssignedJobs(driver)];
 
   return (
     <Panel onPress={onPress} contentStyle={styles.row}>

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { JOB_STATUS_APPEARANCES } from '../../constants/jobs';
 import type { StatusAppearance } from '../../constants/theme';
 import type { DriverResponse, PositionResponse } from '../../services/api/generated';
 import { formatAge } from '../../utils/times';
@@ -11,11 +12,13 @@ export function isPositionStale({ recordedAt }: PositionResponse, nowMs: number)
 }
 
 export function getDriverAppearance(
-  { job, position }: DriverResponse,
+  { job, position, assignedJobCount }: DriverResponse,
   nowMs: number,
 ): StatusAppearance {
   if (job === null) {
-    return { label: 'Available', tone: 'success', icon: 'checkmark-circle' };
+    return assignedJobCount > 0
+      ? JOB_STATUS_APPEARANCES.assigned
+      : { label: 'Available', tone: 'success', icon: 'checkmark-circle' };
   }
   if (position === null) {
     return { label: 'No position', tone: 'neutral', icon: 'help-circle' };

@@ -88,8 +88,8 @@ function BlanketPermitForm({ blanket }: { blanket: BlanketPermitResponse }): Rea
         buildBlanketUpdate(blanket.state, true, { ...limits, expiresOn }),
       );
       showSuccessToast(blanket.isEnabled ? 'Limits saved' : `${name} is on`);
-      goBack();
     },
+    onSuccess: goBack,
   });
   const { field: expiry } = useController({ control: form.control, name: 'expiresOn' });
 

@@ -84,7 +84,7 @@ export function JobPermitsSection({ job }: { job: JobDetail }): ReactElement | n
       {isEmpty && (
         <Panel>
           <AppText variant="secondary" color="muted">
-            None needed: this load is within legal limits.
+            None needed: within legal limits as {job.acceptedAt ? 'measured' : 'entered'}.
           </AppText>
         </Panel>
       )}

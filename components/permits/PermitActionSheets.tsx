@@ -35,6 +35,8 @@ export function PermitActionSheets({
   return (
     <>
       <ReasonSheet
+        // A permit that is blocked again starts with an empty reason.
+        key={String(permit.status === 'blocked')}
         {...blocking.sheetProps}
         isVisible={action === 'block'}
         title="Block this permit?"

@@ -47,6 +47,9 @@ export function PermitActions({ permit }: { permit: PermitResponse }): ReactElem
     delete: { label: 'Delete permit', icon: 'trash', isDestructive: true },
   };
 
+  // After a lost response the step is already done, and a retry would take the next one.
+  const hasAdvanceFailed = advance.isError && advance.variables.status !== permit.status;
+
   function startAction(action: WorkflowAction): void {
     advance.reset();
     // Issuing tells the driver that the load is covered, so a double tap must not reach it.
@@ -62,7 +65,7 @@ export function PermitActions({ permit }: { permit: PermitResponse }): ReactElem
 
   return (
     <>
-      <ActionBar error={advance.error ? getErrorMessage(advance.error) : undefined}>
+      <ActionBar error={hasAdvanceFailed ? getErrorMessage(advance.error) : undefined}>
         {otherActions.length > 0 && (
           <ActionButton
             variant="outline"

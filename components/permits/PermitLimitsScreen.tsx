@@ -28,8 +28,8 @@ function PermitLimitsForm({ permit }: { permit: PermitResponse }): ReactElement 
     async onSubmit(values) {
       await permitUpdate.mutateAsync(readLimits(values));
       showSuccessToast('Limits saved');
-      goBack();
     },
+    onSuccess: goBack,
   });
   const subtitle = joinDetails(`#${permit.job.ticketNumber}`, ROUTE_STATE_NAMES[permit.state]);
 

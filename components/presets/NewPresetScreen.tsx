@@ -39,6 +39,7 @@ function PresetForm({ units }: { units: readonly DriverUnit[] }): ReactElement {
     schema: presetSchema,
     defaultValues: { name: '', truckId: '', trailerId: null },
     onSubmit: savePreset,
+    onSuccess: goBack,
   });
   const { control } = form;
   const { field: truckField, fieldState: truckState } = useController({ control, name: 'truckId' });
@@ -47,7 +48,6 @@ function PresetForm({ units }: { units: readonly DriverUnit[] }): ReactElement {
   async function savePreset(values: InferType<typeof presetSchema>): Promise<void> {
     await createPreset({ ...values, clientId });
     showSuccessToast('Preset saved');
-    goBack();
   }
 
   return (

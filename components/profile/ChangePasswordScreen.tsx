@@ -29,8 +29,8 @@ export function ChangePasswordScreen(): ReactElement {
     async onSubmit(values) {
       await session.changePassword(values);
       showSuccessToast('Password changed');
-      goBack();
     },
+    onSuccess: goBack,
   });
 
   return (

@@ -26,8 +26,8 @@ export function EditProfileScreen(): ReactElement {
     async onSubmit(values) {
       await session.updateUser(await updateMe(values));
       showSuccessToast('Profile saved');
-      goBack();
     },
+    onSuccess: goBack,
   });
 
   return (

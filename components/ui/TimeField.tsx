@@ -2,8 +2,10 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
 import { useState, type ReactElement } from 'react';
-import { TimePickerModal } from 'react-native-paper-dates';
+import { TimePicker } from 'react-native-paper-dates';
 
+import { ActionButton } from './ActionButton';
+import { BottomSheet } from './BottomSheet';
 import type { LabelledFieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
 
@@ -12,17 +14,26 @@ const REFERENCE_DATE = '2000-01-01';
 
 interface TimeFieldProps extends LabelledFieldProps {
   /** A time of day in 24-hour `HH:mm` form, with no time zone. */
-  value: string | null | undefined;
+  value: string;
   onChange: (value: string) => void;
 }
 
+/** Not `TimePickerModal`: in its keyboard mode, a time shown as 12 PM can be returned as 12 AM. */
 export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
+  const time = parseISO(`${REFERENCE_DATE}T${value}`);
   const [isOpen, setIsOpen] = useState(false);
-  const time = value ? parseISO(`${REFERENCE_DATE}T${value}`) : undefined;
+  const [draftTime, setDraftTime] = useState(time);
+  const [focusedPart, setFocusedPart] = useState<'hours' | 'minutes'>('hours');
 
-  function confirmTime(selection: { hours: number; minutes: number }): void {
+  function openSheet(): void {
+    setDraftTime(time);
+    setFocusedPart('hours');
+    setIsOpen(true);
+  }
+
+  function confirmTime(): void {
     setIsOpen(false);
-    onChange(format(set(parseISO(REFERENCE_DATE), selection), 'HH:mm'));
+    onChange(format(draftTime, 'HH:mm'));
   }
 
   return (
@@ -30,23 +41,31 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
       <PickerField
         {...fieldProps}
         icon="time-outline"
-        valueText={time && format(time, 'h:mm a')}
-        onPress={() => setIsOpen(true)}
+        valueText={format(time, 'h:mm a')}
+        onPress={openSheet}
       />
-      {isOpen && (
-        <TimePickerModal
-          visible
+      <BottomSheet
+        isVisible={isOpen}
+        title={fieldProps.label}
+        footer={<ActionButton label="Done" shouldGrow onPress={confirmTime} />}
+        onClose={() => setIsOpen(false)}
+      >
+        <TimePicker
+          // It derives AM or PM from `hours` only when it mounts.
+          key={format(draftTime, 'a')}
           locale="en"
-          label={fieldProps.label}
-          confirmLabel="Done"
-          animationType="fade"
+          inputType="picker"
           use24HourClock={false}
-          hours={time?.getHours()}
-          minutes={time?.getMinutes()}
-          onConfirm={confirmTime}
-          onDismiss={() => setIsOpen(false)}
+          hours={draftTime.getHours()}
+          minutes={draftTime.getMinutes()}
+          focused={focusedPart}
+          onFocusInput={setFocusedPart}
+          onChange={({ hours, minutes, focused = focusedPart }) => {
+            setDraftTime(set(time, { hours, minutes }));
+            setFocusedPart(focused);
+          }}
         />
-      )}
+      </BottomSheet>
     </>
   );
 }

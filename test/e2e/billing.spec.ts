@@ -57,3 +57,16 @@ test('the exported tickets add up to the revenue in Analytics', async ({ company
     .map((row) => Number(row.split(',').at(-1)));
   expect(rates.reduce((total, rate) => total + rate)).toBe(6250.75);
 });
+
+test('office staff export the approved tickets from the history', async ({
+  company,
+  openPhone,
+}) => {
+  await createApprovedJob(company, '2400.25', 0);
+  const page = await openPhone(company.office, '/history');
+
+  await page.getByRole('button', { name: 'Export tickets' }).click();
+  const file = await shareFile(page, 'Share CSV');
+
+  expect(file.text).toContain('2400.25');
+});

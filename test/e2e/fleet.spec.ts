@@ -40,7 +40,7 @@ test('a truck and a trailer added to an empty fleet are listed as available', as
   await expect(
     phone.getByRole('button', { name: 'L-08 · Available · Trailer · 53′ 6″' }),
   ).toBeVisible();
-  await expect(phone.getByText('2 available · 0 in use')).toBeVisible();
+  await expect(phone.getByText('2 units available · 0 in use')).toBeVisible();
 });
 
 test('the office releases a unit whose waybill is signed', async ({ company, openPhone }) => {

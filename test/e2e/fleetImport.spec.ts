@@ -12,7 +12,7 @@ test('a 40-unit spreadsheet imports once, however often it is chosen', async ({
   await importButton.click();
   await chooseFleetList(page, FLEET_LIST_PATH);
   await page.getByRole('button', { name: 'Add 40 units' }).click();
-  await expect(page.getByText(/40 available/)).toBeVisible();
+  await expect(page.getByText(/40 units available/)).toBeVisible();
   await importButton.click();
   await chooseFleetList(page, FLEET_LIST_PATH);
 

@@ -9,10 +9,8 @@ import {
   submitWaybill,
   type TestCompany,
 } from './support/api';
-import { setAirplaneMode } from './support/deviceControls';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { enterNewJob } from './support/jobForm';
 import { createJobInProgress } from './support/jobsInProgress';
 
 function getTimeline(phone: Page) {
@@ -21,7 +19,7 @@ function getTimeline(phone: Page) {
 
 async function chooseMenuAction(phone: Page, name: string) {
   await pressButton(phone, 'More actions');
-  const menu = phone.getByRole('dialog', { name: 'Ticket #' });
+  const menu = phone.getByRole('dialog', { name: 'Job #' });
   await menu.getByRole('button', { name }).click();
   await expect(menu).toBeHidden();
 }
@@ -67,38 +65,6 @@ test('duplicating a job creates a 30-load rig move in one step', async ({ compan
       loadDesc: 'Generator house',
       rate: '2400.00',
     })),
-  );
-});
-
-test('a job typed offline is kept, and saves after reconnecting', async ({
-  company,
-  openPhone,
-}) => {
-  const phone = await openPhone(company.office);
-  await expect(phone.getByText('Next steps')).toBeVisible();
-  await setAirplaneMode(phone, true);
-  await enterNewJob(phone);
-  await pressButton(phone, 'Create job');
-  await expect(phone.getByRole('alert').filter({ hasText: 'Can’t reach Winchline' })).toBeVisible();
-
-  await setAirplaneMode(phone, false);
-  await pressButton(phone, 'Create job');
-
-  await expect(phone.getByText('30′ 0″ × 8′ 6″ × 8′ 6″')).toBeVisible();
-});
-
-test('two dispatchers who edit one job both keep their change', async ({ company, openPhone }) => {
-  const job = await createJob(company.office);
-  const phone = await openPhone(company.office, `/jobs/${job.id}/edit`);
-  await fillFields(phone, { Rate: '2650' });
-  await callApi(company.admin, 'PATCH', `/jobs/${job.id}`, { dropoff: 'Odessa yard' });
-
-  await pressButton(phone, 'Save changes');
-  await expect(phone.getByText('Someone else changed this job')).toBeVisible();
-  await pressButton(phone, 'Save changes');
-
-  await expect(phone.getByRole('button', { name: /^#1001.* to Odessa yard/ })).toContainText(
-    '$2,650',
   );
 });
 
@@ -154,7 +120,27 @@ test('a rolling job can be reassigned after a breakdown', async ({ company, open
 
   await pressButton(phone, 'Reassign driver');
   await phone.getByRole('radio', { name: 'Lupe Carrasco' }).click();
-  await pressSheetButton(phone, 'Reassign');
+  await pressSheetButton(phone, 'Reassign to Lupe Carrasco');
+
+  await expect(getTimeline(phone)).toContainText('Assigned to L. Carrasco');
+});
+
+test('a job that a colleague has just assigned is reassigned only on a second press', async ({
+  company,
+  openPhone,
+}) => {
+  await addUser(company, 'driver', 'Lupe Carrasco');
+  const job = await createJob(company.office);
+  const phone = await openPhone(company.office, `/jobs/${job.id}`);
+  await pressButton(phone, 'Assign driver');
+  await phone.getByRole('radio', { name: 'Lupe Carrasco' }).click();
+  await callApi(company.admin, 'POST', `/jobs/${job.id}/assign`, { driverId: company.driver.id });
+
+  await pressButton(phone, / to Lupe Carrasco$/);
+  await expect(
+    phone.getByText('This job just changed: Assigned to D. Salas, by W. Barrow'),
+  ).toBeVisible();
+  await pressButton(phone, 'Reassign to Lupe Carrasco');
 
   await expect(getTimeline(phone)).toContainText('Assigned to L. Carrasco');
 });

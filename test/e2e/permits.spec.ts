@@ -105,3 +105,31 @@ test('a file that is not a PDF is refused and leaves the current PDF in place', 
   await expect(page.getByText('That file isn’t a PDF')).toBeVisible();
   expect(await openPdf(page)).toEqual(PERMIT_PDF);
 });
+
+test('a blanket permit’s PDF opens once uploaded, and can be removed', async ({
+  company,
+  openPhone,
+}) => {
+  const page = await openPhone(company.admin, '/company/blanket-permits/TX');
+
+  await uploadPdf(page, PERMIT_PDF);
+  expect(await openPdf(page)).toEqual(PERMIT_PDF);
+
+  await pressButton(page, 'Remove PDF');
+  await pressSheetButton(page, 'Remove');
+  await expect(page.getByText('Upload PDF')).toBeVisible();
+});
+
+test('turning a blanket permit off leaves its jobs uncovered', async ({ company, openPhone }) => {
+  await callApi(company.admin, 'PATCH', '/company', { blanketTX: true });
+  const job = await createJob(company.office, { loadWidthFt: 10 });
+  const page = await openPhone(company.admin, '/company');
+  const blanketSwitch = page.getByRole('switch', { name: 'Texas blanket permit' });
+
+  await blanketSwitch.click();
+  await pressSheetButton(page, 'Turn off');
+  await expect(blanketSwitch).not.toBeChecked();
+
+  await page.goto(`/permits/${job.permits[0].id}`);
+  await expect(page.getByText('Does not cover this load', { exact: true })).toBeVisible();
+});

@@ -81,6 +81,12 @@ describe('signing up and joining', () => {
   });
 });
 
+test('a password reset link without an email asks for one', async () => {
+  await renderApp({ path: '/reset-password', user: null });
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});
+
 describe('Company', () => {
   function renderAsAdmin(path: string, handlers: Record<string, FakeHandler> = {}) {
     const user = { role: 'admin' } as const;

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAssetPage, buildAssignment, buildFloat, buildTruck } from '../../support/assets';
 import { buildErrorResponse, buildPage, type FakeHandler } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/screenActions';
+import { fillFields, pressButton } from '../../support/screenActions';
 
 const UPDATE_ROUTE = 'PATCH /assets/truck-1';
 
@@ -47,6 +47,32 @@ it('sends only the fields that an edit changed', async () => {
 
   await waitFor(() => expect(api.getRequests(UPDATE_ROUTE)).toHaveLength(1));
   expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ emptyWeightLb: 20_100 });
+});
+
+it('corrects a new unit that an earlier attempt saved with other values', async () => {
+  const earlierTruck = buildTruck({
+    lengthFt: 24,
+    widthFt: 8.5,
+    heightFt: 12,
+    axles: 3,
+    emptyWeightLb: 1940,
+  });
+  const { api } = await renderFleet('/units/new', {
+    'POST /assets': earlierTruck,
+    [UPDATE_ROUTE]: buildTruck(),
+  });
+  await fillFields({
+    'Unit number': 'T-410',
+    Length: '24',
+    Width: '8-6',
+    Height: '12',
+    'Empty weight': '19,400',
+  });
+
+  await pressButton('Save unit');
+
+  await screen.findByText('T-410 saved');
+  expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ emptyWeightLb: 19_400 });
 });
 
 it('keeps a unit number that is taken, with the reason beside it', async () => {

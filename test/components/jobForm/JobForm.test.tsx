@@ -9,7 +9,7 @@ import { fillFields, pressButton } from '../../support/screenActions';
 
 const DUPLICATE_PATH = '/jobs/new?duplicateOf=job-1';
 const EDIT_PATH = '/jobs/job-1/edit';
-const savedJob = buildJobDetail();
+const savedJob = { ...buildJobDetail(), jobIds: ['job-1'] };
 
 async function renderForm(path: string, { handlers, ...options }: TestAppOptions = {}) {
   const app = await renderApp({
@@ -48,7 +48,7 @@ test('an incomplete form shows field errors and sends nothing', async () => {
 
   await pressButton('Create job');
 
-  expect(await screen.findByText('Enter the customer')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter the customer.')).toBeOnTheScreen();
   expect(api.getRequests('POST /jobs')).toEqual([]);
 });
 
@@ -129,13 +129,16 @@ test('a retry after a lost response repeats the request with its clientId', asyn
   expect(secondBody).toEqual(firstBody);
 });
 
-test('a retry that returns the first attempt says that later changes were not saved', async () => {
-  await renderFormAfterLostResponse();
+test('a field edited after a lost response is saved to the job that was created', async () => {
+  const { api } = await renderFormAfterLostResponse();
   await fillFields({ Rate: '3,000' });
 
   await pressButton('Create job');
 
-  expect(await screen.findByText('#1001 was already saved')).toBeOnTheScreen();
+  await screen.findByText('Job created');
+  expect(api.getRequests('PATCH /jobs/job-1').map(({ body }) => body)).toEqual([
+    { rate: '3000.00' },
+  ]);
 });
 
 test('an edit sends only the changed fields with the version', async () => {
@@ -165,6 +168,30 @@ test('a stale version merges the other change with what was typed', async () => 
   expect(await screen.findByText(/Someone else changed this job/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Rate')).toHaveDisplayValue('$2,650');
   expect(screen.getByLabelText('Drop-off')).toHaveDisplayValue('Odessa yard');
+});
+
+test('a stale version that already holds the edit counts as saved', async () => {
+  const { api } = await renderForm(EDIT_PATH, {
+    handlers: { 'PATCH /jobs/job-1': buildErrorResponse(409, 'stale_version') },
+  });
+  await fillFields({ Rate: '2650' });
+  api.handlers['GET /jobs/job-1'] = buildJobDetail({ version: 2, rate: '2650.00' });
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
+});
+
+test('leaving while a save is pending asks first', async () => {
+  const response = Promise.withResolvers();
+  await renderForm(DUPLICATE_PATH, { handlers: { 'POST /jobs': () => response.promise } });
+  await fillFields({ Customer: 'Llano Energy' });
+  await pressButton('Create job');
+
+  await pressButton('Go back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  await act(() => response.resolve(savedJob));
 });
 
 test('leaving with unsaved changes asks first', async () => {

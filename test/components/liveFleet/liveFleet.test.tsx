@@ -1,34 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeMap } from '../../../dev/standIns/fakeMap';
-import type { DriverResponse } from '../../../services/api/generated';
 import type { TestAppOptions } from '../../support/createTestApp';
+import { buildDriver } from '../../support/drivers';
 import { buildErrorResponse, buildPage } from '../../support/fakeApi';
 import { buildHazard } from '../../support/hazards';
 import { renderApp } from '../../support/renderApp';
-
-function buildDriver(overrides: Partial<DriverResponse> = {}): DriverResponse {
-  return {
-    id: 'driver-1',
-    name: 'Nora Pike',
-    phone: '(432) 555-0150',
-    assignedJobCount: 0,
-    job: {
-      id: 'job-1',
-      ticketNumber: '1049',
-      loadDesc: 'Generator house',
-      dropoff: 'Mentone 12H',
-      truckUnitNumber: 'T-410',
-      trailerUnitNumber: 'F-22',
-    },
-    position: {
-      lat: 31.7,
-      lng: -103.6,
-      recordedAt: new Date(Date.now() - 5.5 * 60_000).toISOString(),
-    },
-    ...overrides,
-  };
-}
+import { fillFields, pressButton } from '../../support/screenActions';
 
 async function renderSection(name: 'Drivers' | 'Map', options: TestAppOptions = {}) {
   const app = await renderApp({
@@ -63,6 +41,16 @@ test('drivers on a job come first', async () => {
   const [firstName] = await screen.findAllByText(/Abel Ruiz|Nora Pike/);
 
   expect(firstName).toHaveTextContent('Nora Pike');
+});
+
+test('searching narrows the drivers', async () => {
+  await renderSection('Drivers');
+  await pressButton('Search drivers');
+
+  await fillFields({ 'Search by name': 'ruiz' });
+
+  expect(await screen.findByText('Abel Ruiz')).toBeOnTheScreen();
+  expect(screen.queryByText('Nora Pike')).toBeNull();
 });
 
 test('the map has a marker for each alert and each driver on a job', async () => {

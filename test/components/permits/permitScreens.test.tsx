@@ -96,6 +96,23 @@ test('a status change that someone else got to first is explained', async () => 
   expect(await screen.findByText(/Someone else just changed this permit/)).toBeOnTheScreen();
 });
 
+test('a status change whose response was lost does not invite a retry', async () => {
+  const { api } = await renderPermit({ allowedActions: ['advance'] });
+  api.handlers[UPDATE_ROUTE] = () => {
+    api.handlers['GET /permits/permit-1'] = buildPermit({
+      status: 'submitted',
+      nextStatus: 'approved',
+      allowedActions: ['advance'],
+    });
+    throw new Error('connection reset');
+  };
+
+  await pressButton('Mark submitted');
+
+  await screen.findByLabelText('Status: Submitted');
+  expect(screen.queryByText(/Can’t reach Winchline/)).toBeNull();
+});
+
 test('printed limits are read as typed, and a blank one means no limit', async () => {
   const { api } = await renderPermit({ allowedActions: ['edit_dimensions'] });
   await pressButton(/Limits on the permit/);
