@@ -29,7 +29,9 @@ export function AnalyticsScreen(): ReactElement {
   const [selection, setSelection] = useState<GetAnalyticsParams>({ days: 30 });
   const [isChoosingDates, setIsChoosingDates] = useState(false);
   const query = useAnalytics(selection);
-  const shownRange = query.data && { from: query.data.firstDate, to: query.data.lastDate };
+  const from = selection.from ?? query.data?.firstDate;
+  const to = selection.to ?? query.data?.lastDate;
+  const shownRange = from && to ? { from, to } : undefined;
 
   return (
     <ScreenContainer

@@ -38,7 +38,7 @@ export function FirstSteps(): ReactElement {
         <StepRow
           icon="construct-outline"
           title="Add a truck"
-          subtitle="Drivers choose one for each job"
+          subtitle="Or import your list on the Fleet tab"
           isDone={hasTruck}
           onPress={() => router.navigate('/units/new')}
         />

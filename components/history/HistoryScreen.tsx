@@ -50,7 +50,7 @@ export function HistoryScreen(): ReactElement {
         >
           <SearchInput
             label="Search jobs"
-            placeholder="Ticket, customer, load or lease"
+            placeholder="Ticket, load or customer"
             value={searchText}
             onChangeText={setSearchText}
           />

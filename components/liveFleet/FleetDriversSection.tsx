@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDrivers } from '../../hooks/useDrivers';
+import { useAccessLevel } from '../../hooks/useSession';
 import { matchesSearch } from '../../utils/text';
 import { EmptyDrawing } from '../drawings/EmptyDrawing';
 import { EmptyView } from '../ui/EmptyView';
@@ -10,8 +12,11 @@ import { PagedList } from '../ui/PagedList';
 import { DriverCard } from './DriverCard';
 import { DriverSheet } from './DriverSheet';
 
+const INVITE_ACTION = { label: 'Invite a driver', onPress: () => router.navigate('/company') };
+
 export function FleetDriversSection({ searchText }: { searchText: string }): ReactElement {
   const query = useDrivers();
+  const isAdmin = useAccessLevel() === 'admin';
   const nowMs = useCurrentTime();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
@@ -37,6 +42,7 @@ export function FleetDriversSection({ searchText }: { searchText: string }): Rea
               drawing={<EmptyDrawing name="waiting" />}
               title="No drivers yet"
               message="Drivers join with the company code, and show here once an admin approves them."
+              action={isAdmin ? INVITE_ACTION : undefined}
             />
           )
         }

@@ -25,10 +25,8 @@ export function LimitFields<Values extends LimitFormValues>({
         <DimensionField {...getFieldProps('width')} />
         <DimensionField {...getFieldProps('height')} />
       </ColumnRow>
-      <ColumnRow>
-        <DimensionField {...getFieldProps('length')} />
-        <WeightField {...getFieldProps('weight')} />
-      </ColumnRow>
+      <DimensionField {...getFieldProps('length')} />
+      <WeightField {...getFieldProps('weight')} />
     </>
   );
 }

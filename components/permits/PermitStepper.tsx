@@ -51,6 +51,7 @@ export function PermitStepper({ status }: { status: PermitStatus }): ReactElemen
                 color={step === status ? 'text' : 'muted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                style={styles.label}
               >
                 {PERMIT_STATUS_APPEARANCES[step].label}
               </AppText>
@@ -66,6 +67,7 @@ const styles = StyleSheet.create({
   panel: { paddingHorizontal: spacing.xs },
   steps: { flexDirection: 'row' },
   step: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  label: { paddingHorizontal: 1 },
   line: {
     position: 'absolute',
     top: (MARKER_SIZE - LINE_WIDTH) / 2,

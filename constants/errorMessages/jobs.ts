@@ -1,8 +1,6 @@
 export const JOB_ERROR_MESSAGES: Record<string, string> = {
   driver_unavailable: 'That driver is no longer active. Choose another.',
   invalid_job_transition: 'This job has changed, so that can’t be done anymore.',
-  job_cancelled: 'Dispatch cancelled this job.',
-  job_reassigned: 'This job is no longer assigned to you.',
   oversize_not_acknowledged: 'This load is oversize and no permit covers it. Check the warning.',
   stale_version:
     'Someone else changed this job. Their changes are filled in and yours are kept. Check them, then save again.',

@@ -31,6 +31,9 @@ test('units of the sample company', async ({ openPhone }) => {
   await phone.getByRole('button', { name: 'Record repair' }).click();
   await phone.getByRole('button', { name: 'Put back in service' }).click();
   await captureScreen(phone, 'fleet/unit-repair-offline');
+  await phone.getByRole('button', { name: 'Not now' }).click();
+  await phone.getByRole('button', { name: 'Go back' }).click();
+  await captureScreen(phone, 'fleet/units-offline');
 });
 
 test('a new fleet', async ({ company, openPhone }) => {
@@ -46,7 +49,11 @@ test('a new fleet', async ({ company, openPhone }) => {
   await phone.getByRole('button', { name: 'Save unit' }).click();
   await captureScreen(phone, 'fleet/unit-new-invalid');
 
-  await phone.goto('/units/missing');
+  await captureLoadingAndError(phone, 'fleet/unit', {
+    appPath: '/units/missing',
+    apiPath: '/assets/missing',
+  });
+  await phone.getByRole('button', { name: 'Retry' }).click();
   await expect(phone.getByText('No longer available')).toBeVisible();
   await captureScreen(phone, 'fleet/unit-unavailable');
 });

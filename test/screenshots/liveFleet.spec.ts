@@ -21,11 +21,17 @@ test('drivers and map', async ({ openPhone }) => {
   await captureScreen(phone, 'live-fleet/map-truck');
   await setAirplaneMode(phone, true);
   await captureScreen(phone, 'live-fleet/map-offline');
+
+  await phone.getByRole('tab', { name: 'Drivers' }).click();
+  await captureScreen(phone, 'live-fleet/drivers-offline');
+  await phone.getByRole('button', { name: 'Search drivers' }).click();
+  await phone.getByRole('searchbox').fill('Zane');
+  await captureScreen(phone, 'live-fleet/drivers-no-results');
 });
 
 test('no drivers', async ({ company, openPhone }) => {
   await callApi(company.admin, 'PATCH', `/users/${company.driver.id}`, { status: 'inactive' });
-  const phone = await openPhone(company.office, '/fleet?section=drivers');
+  const phone = await openPhone(company.admin, '/fleet?section=drivers');
   await expect(phone.getByText('No drivers yet')).toBeVisible();
   await captureScreen(phone, 'live-fleet/drivers-empty');
   await phone.getByRole('tab', { name: 'Map' }).click();

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { pressButton } from '../e2e/support/actions';
-import { setAirplaneMode, signInAs } from '../e2e/support/deviceControls';
+import { callApi, createJob } from '../e2e/support/api';
+import { setAirplaneMode, signInAs, updateDeviceSettings } from '../e2e/support/deviceControls';
 import { API_URL } from '../e2e/support/environment';
 import { expect, test } from '../e2e/support/fixtures';
 import { captureLoadingAndError, captureScreen, captureVariants } from './support/capture';
@@ -98,6 +99,10 @@ test('Job detail awaiting approval', async ({ openPhone }) => {
 
   await scrollToHeading(page, 'Timeline');
   await captureScreen(page, 'office/job-timeline');
+
+  await setAirplaneMode(page, true);
+  await scrollToHeading(page, 'Details');
+  await captureScreen(page, 'office/job-offline');
 });
 
 test('Job detail in its other statuses', async ({ openPhone }) => {
@@ -116,6 +121,20 @@ test('Job detail in its other statuses', async ({ openPhone }) => {
   await captureScreen(page, 'office/job-reassign');
 });
 
+test('Job detail after a colleague’s change', async ({ company, openPhone }) => {
+  const job = await createJob(company.office);
+  const page = await openPhone(company.office, `/jobs/${job.id}`);
+  await pressButton(page, 'Assign driver');
+  await page.getByRole('radio', { name: company.driver.name }).click();
+  await callApi(company.admin, 'POST', `/jobs/${job.id}/cancel`);
+  await pressButton(page, /^Assign to /);
+  await expect(page.getByText('This job just changed:')).toBeVisible();
+  await captureScreen(page, 'office/job-changed');
+
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'office/job-cancelled');
+});
+
 test('Job detail for a driver', async ({ openPhone }) => {
   const page = await openPhone(SAMPLE_ACCOUNTS.driver);
   await openJob(page, 'Generator', /Generator house · In progress/);
@@ -130,6 +149,11 @@ test('job form', async ({ openPhone }) => {
 
   await pressButton(page, 'Create job');
   await captureScreen(page, 'office/job-form-errors');
+
+  await updateDeviceSettings(page, { locationPermission: 'denied' });
+  await pressButton(page, 'Use my position');
+  await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'office/job-form-location-denied');
 
   await page.getByRole('textbox', { name: 'Width' }).fill('10');
   await page.getByRole('textbox', { name: 'Height' }).fill('9-6');

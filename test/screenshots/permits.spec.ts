@@ -58,6 +58,18 @@ for (const [name, query] of [
   });
 }
 
+test('Permit detail with no data', async ({ company, openPhone }) => {
+  const page = await openPhone(company.office);
+  const permitPath = `/permits/${crypto.randomUUID()}`;
+  await captureLoadingAndError(page, 'permits/detail', {
+    appPath: permitPath,
+    apiPath: permitPath,
+  });
+  await pressButton(page, 'Retry');
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await captureScreen(page, 'permits/detail-unavailable');
+});
+
 test('the driver’s permit', async ({ openPhone }) => {
   const page = await openPhone(SAMPLE_ACCOUNTS.driver, await findPermitPath('search=Generator'));
   await expect(page.getByText('Opens with no signal')).toBeVisible();
