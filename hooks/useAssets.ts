@@ -21,6 +21,7 @@ import {
 } from '../services/api/generated';
 import { allAssetsQuery } from '../services/queries/assets';
 import { cursorPagingOptions } from '../services/queries/paging';
+import { transientQueryOptions } from '../services/queries/transientQueryOptions';
 
 function getAssetQueryKey(assetId: string): string[] {
   return ['assets', 'detail', assetId];
@@ -38,7 +39,7 @@ export function useAssetPages(
     queryFn: ({ pageParam, signal }) => listAssets({ ...filters, cursor: pageParam }, { signal }),
     ...cursorPagingOptions,
     placeholderData: keepPreviousData,
-    ...(filters.search && { gcTime: 0, meta: { shouldPersist: false } }),
+    ...(filters.search && transientQueryOptions),
   });
 }
 

@@ -14,6 +14,7 @@ import {
   type JobSummary,
 } from '../services/api/generated';
 import { cursorPagingOptions, getPagedItems } from '../services/queries/paging';
+import { transientQueryOptions } from '../services/queries/transientQueryOptions';
 
 /** Small, so that one long group does not push the others far down the Board. */
 const FIRST_PAGE_SIZE = 10;
@@ -36,8 +37,7 @@ function useBoardSection(board: Board | undefined, group: JobGroup): BoardSectio
     queryFn: ({ pageParam, signal }) => listJobs({ group, cursor: pageParam }, { signal }),
     ...cursorPagingOptions,
     enabled: isExpanded,
-    gcTime: 0,
-    meta: { shouldPersist: false },
+    ...transientQueryOptions,
   });
   const firstPage = board?.groups.find((page) => page.group === group);
 

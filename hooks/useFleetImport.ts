@@ -10,7 +10,7 @@ import { useServices } from './useServices';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-export interface ImportPreview {
+interface ImportPreview {
   document: PickedDocument;
   rows: ImportRow[];
 }

@@ -23,6 +23,7 @@ import {
 } from '../services/api/generated';
 import { createJobQuery, unfinishedJobsQuery } from '../services/queries/jobs';
 import { cursorPagingOptions } from '../services/queries/paging';
+import { transientQueryOptions } from '../services/queries/transientQueryOptions';
 import { useIsOnline } from './useIsOnline';
 import { useIsScreenActive } from './useIsScreenActive';
 
@@ -45,8 +46,7 @@ export function useJobHistory(
     queryFn: ({ pageParam, signal }) => listJobs({ ...filters, cursor: pageParam }, { signal }),
     ...cursorPagingOptions,
     placeholderData: keepPreviousData,
-    // Saved data never expires, so search results would otherwise accumulate.
-    ...(filters.search && { gcTime: 0, meta: { shouldPersist: false } }),
+    ...(filters.search && transientQueryOptions),
   });
 }
 

@@ -27,6 +27,7 @@ import {
 import { companyQuery } from '../services/queries/company';
 import { cursorPagingOptions } from '../services/queries/paging';
 import { createPermitQuery } from '../services/queries/permits';
+import { transientQueryOptions } from '../services/queries/transientQueryOptions';
 
 type PermitMutation<Input> = UseMutationResult<unknown, Error, Input>;
 
@@ -37,7 +38,7 @@ export function usePermitPages(
     queryKey: ['permits', 'list', params],
     queryFn: ({ pageParam, signal }) => listPermits({ ...params, cursor: pageParam }, { signal }),
     ...cursorPagingOptions,
-    meta: { shouldPersist: !params.search },
+    ...(params.search && transientQueryOptions),
   });
 }
 

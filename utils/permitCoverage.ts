@@ -7,7 +7,7 @@ import {
 } from './oversize';
 import { formatList } from './text';
 
-export type Coverage = 'covered' | 'not_issued' | 'blanket_disabled' | 'expired' | 'limit_exceeded';
+type Coverage = 'covered' | 'not_issued' | 'blanket_disabled' | 'expired' | 'limit_exceeded';
 
 export interface CoverageResult {
   coverage: Coverage;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ROUTE_STATE_NAMES } from '../../constants/jobs';
 import type { JobDetail } from '../../services/api/generated';
-import { formatPickupCoordinates } from '../../utils/jobLabels';
+import { formatJobUnits, formatPickupCoordinates } from '../../utils/jobLabels';
 import { getJobTrip } from '../../utils/jobTrip';
 import {
   describeLegalExcess,
@@ -28,6 +28,7 @@ export function JobFacts({ job }: { job: JobDetail }): ReactElement {
     States: formatList(job.routeStates.map((state) => ROUTE_STATE_NAMES[state])),
     'Pickup coordinates': formatPickupCoordinates(job),
     'Load (L × W × H)': formatKnownSize(trip.load),
+    Units: formatJobUnits(job),
     'Measured overall': formatKnownSize(trip.measured ?? {}),
     'On the road': joinDetails(
       job.measuredAxles !== null && formatCount(job.measuredAxles, 'axle'),

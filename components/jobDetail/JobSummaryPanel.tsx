@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useCompanyTimeZone } from '../../hooks/useCompany';
+import { useIsOfficeUser } from '../../hooks/useSession';
 import type { JobDetail } from '../../services/api/generated';
 import { getAttentionFlags, getJobStatusAppearance } from '../../utils/jobLabels';
 import { joinDetails } from '../../utils/text';
@@ -17,6 +18,7 @@ import { Separator } from '../ui/Separator';
 import { StatusBadge } from '../ui/StatusBadge';
 
 export function JobSummaryPanel({ job }: { job: JobDetail }): ReactElement {
+  const isOfficeUser = useIsOfficeUser();
   const timeZone = useCompanyTimeZone();
   // `JobNotices` shows a returned waybill together with its reason.
   const attentionReasons = job.attentionReasons.filter((reason) => reason !== 'waybill_rejected');
@@ -36,8 +38,12 @@ export function JobSummaryPanel({ job }: { job: JobDetail }): ReactElement {
         </AppText>
       </View>
       <RouteStops pickup={job.pickup} dropoff={job.dropoff} />
-      <Separator />
-      <JobDriverRow job={job} rateVariant="headline" />
+      {isOfficeUser && (
+        <>
+          <Separator />
+          <JobDriverRow job={job} rateVariant="headline" />
+        </>
+      )}
     </Panel>
   );
 }
