@@ -83,7 +83,7 @@ export function describeCoverageGap({ coverage, exceededLimits }: CoverageResult
     case 'blanket_disabled':
       return 'The company’s blanket permit is turned off.';
     case 'expired':
-      return 'The blanket permit expires before this job’s date.';
+      return 'The blanket permit expires before this load moves.';
     case 'limit_exceeded':
       return `The load is ${formatList(exceededLimits.map(describePermitExcess))}.`;
     default:

@@ -106,12 +106,12 @@ test('a new company sees its next steps', async () => {
   expect(screen.getByText('Add a truck')).toBeOnTheScreen();
 });
 
-test('a company whose jobs are all finished sees a clear board', async () => {
+test('a company whose jobs are all finished sees a clear Board', async () => {
   await renderBoard(buildBoard(), {
     handlers: { 'GET /jobs': buildPage([buildJobSummary({ status: 'approved' })]) },
   });
 
-  expect(await screen.findByText('The board is clear')).toBeOnTheScreen();
+  expect(await screen.findByText('The Board is clear')).toBeOnTheScreen();
 });
 
 test('a failed load shows Retry instead of the empty state', async () => {
