@@ -1,6 +1,7 @@
 import type { ImageSource } from 'expo-image';
 import { useCallback, useEffect } from 'react';
 
+import { useCurrentTime } from './useCurrentTime';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 import { useSessionState } from './useSession';
@@ -10,13 +11,15 @@ export function useGetMediaSource(): (mediaKey: string) => ImageSource {
   const { apiUrl, session } = useServices();
   const accessToken = useSessionState((state) => state.accessToken);
   const isOnline = useIsOnline();
+  const nowMs = useCurrentTime();
 
-  // The image loader cannot refresh a token. A new token changes the source, which reloads it.
+  // The image loader cannot refresh a token, so it is kept valid while the screen is visible. A new
+  // token changes the source, which reloads it.
   useEffect(() => {
     if (isOnline) {
       session.getAccessToken().catch(() => undefined);
     }
-  }, [session, isOnline]);
+  }, [session, isOnline, nowMs]);
 
   return useCallback(
     (mediaKey) => ({

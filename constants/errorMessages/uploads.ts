@@ -1,6 +1,6 @@
 export const UPLOAD_ERROR_MESSAGES: Record<string, string> = {
-  job_cancelled: 'The office cancelled this job.',
-  job_reassigned: 'The office took this job off your list. Ask them to assign it back, then retry.',
+  job_cancelled: 'Dispatch cancelled this job.',
+  job_reassigned: 'Dispatch took this job off your list. Ask them to assign it back, then retry.',
   invalid_photo: 'The photo’s file is damaged.',
   invalid_signature: 'The signature is incomplete. Ask for it again.',
   waybill_incomplete: 'Some of the waybill’s photos have not arrived.',

@@ -10,6 +10,7 @@ const RECORD_VERSION = 1;
 // More than one page of notifications, which is all that is ever checked against them.
 const MAX_SHOWN_ID_COUNT = 200;
 const MAX_MISSED_MESSAGE_COUNT = 5;
+const MAX_MISSED_HAZARD_COUNT = 3;
 
 interface PushHistory {
   userId: string;
@@ -70,10 +71,19 @@ export function createPush({ gateway, storage, queryClient, getUserId }: PushDep
       saveHistory({ ...history, baselineMs: newest ? Date.parse(newest.createdAt) : 0 });
       return;
     }
-    const missedNotifications = notifications
-      .filter(({ readAt, createdAt }) => readAt === null && Date.parse(createdAt) > baselineMs)
-      .slice(0, MAX_MISSED_MESSAGE_COUNT);
-    await Promise.all(missedNotifications.reverse().map(deliver));
+    const missedNotifications = notifications.filter(
+      ({ readAt, createdAt }) => readAt === null && Date.parse(createdAt) > baselineMs,
+    );
+    // A shift's hazard alerts, many of them expired, must not displace a blocked permit.
+    const messages = [
+      ...missedNotifications
+        .filter(({ type }) => type !== 'hazard')
+        .slice(0, MAX_MISSED_MESSAGE_COUNT),
+      ...missedNotifications
+        .filter(({ type }) => type === 'hazard')
+        .slice(0, MAX_MISSED_HAZARD_COUNT),
+    ];
+    await Promise.all(messages.reverse().map(deliver));
   }
 
   return { deliver, fetchMissed };

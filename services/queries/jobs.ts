@@ -10,9 +10,11 @@ export const unfinishedJobsQuery = queryOptions({
     fetchAllPages((pageParams) => listJobs({ ...pageParams, isFinished: false }, { signal })),
 });
 
+export const JOB_DETAILS_KEY = ['jobs', 'detail'];
+
 export function createJobQuery(jobId: string): UseQueryOptions<JobDetail> {
   return {
-    queryKey: ['jobs', 'detail', jobId],
+    queryKey: [...JOB_DETAILS_KEY, jobId],
     queryFn: ({ signal }) => getJob(jobId, { signal }),
   };
 }

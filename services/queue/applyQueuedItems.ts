@@ -33,7 +33,7 @@ export function selectEffectiveItems(items: readonly QueueItem[]): QueueItem[] {
       refusedJobIds.add(jobId);
       return false;
     }
-    return jobId === null || item.kind === 'accept' || !refusedJobIds.has(jobId);
+    return jobId === null || !refusedJobIds.has(jobId);
   });
 }
 

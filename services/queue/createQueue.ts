@@ -5,23 +5,25 @@ import { acceptJob } from '../api/generated';
 import type { FileStorage } from '../device/fileStorage';
 import type { KeyValueStorage } from '../device/keyValueStorage';
 import type { Unsubscribe } from '../device/subscription';
+import { selectEffectiveItems } from './applyQueuedItems';
 import { createQueueProcessor, type QueueListeners } from './createQueueProcessor';
 import { createQueueStore } from './createQueueStore';
 import { removePhotoFiles } from './photoFiles';
 import {
   createQueueItem,
   filterItemsByKind,
+  getItemJobId,
   getItemPhotos,
   getSkippablePhotoId,
   INITIAL_RETRY_STATE,
   isDismissible,
+  isUnsent,
   isWaitingForNetwork,
   needsAttention,
   type AcceptContent,
   type QueueItem,
   type QueueItemContent,
 } from './queueItem';
-import { hasPendingSignature } from './selectNextItem';
 
 // What a proxy answers when the API behind it is down.
 const GATEWAY_STATUSES = [502, 503, 504];
@@ -35,6 +37,8 @@ export interface QueueDependencies extends QueueListeners {
   canSend(): boolean;
 }
 
+export type AcceptOutcome = 'sent' | 'queued';
+
 export interface Queue {
   /** Returns the current owner's items, oldest first, recently sent ones included. */
   getItems(): QueueItem[];
@@ -45,7 +49,7 @@ export interface Queue {
    */
   enqueue(content: QueueItemContent & { clientId?: string }): string;
   /** Sends an accept directly and rejects if it is refused. Queues it when it cannot be sent now. */
-  submit(content: AcceptContent & { clientId: string }): Promise<'sent' | 'queued'>;
+  submit(content: AcceptContent & { clientId: string }): Promise<AcceptOutcome>;
   /** Works whether the alert is queued, in flight or recently sent, as does `withdrawHazard`. */
   updateHazardNote(clientId: string, note: string | null): void;
   withdrawHazard(clientId: string): void;
@@ -70,9 +74,15 @@ function isServerUnreachable(error: unknown): boolean {
   );
 }
 
+function hasPendingSignature(items: readonly QueueItem[]): boolean {
+  return filterItemsByKind(selectEffectiveItems(items), 'signature').some(isUnsent);
+}
+
 export function createQueue(dependencies: QueueDependencies): Queue {
   const { storage, files, getOwnerId, canSend, onItemSent } = dependencies;
   const store = createQueueStore(storage);
+  // While a direct accept can still be refused, its job's items are neither shown nor sent.
+  const acceptingJobIds = new Set<string | null>();
   let isDisposed = false;
   const processor = createQueueProcessor({
     ...dependencies,
@@ -82,7 +92,9 @@ export function createQueue(dependencies: QueueDependencies): Queue {
 
   function getItems(): QueueItem[] {
     const ownerId = getOwnerId();
-    return store.getAll().filter((item) => item.ownerId === ownerId);
+    return store
+      .getAll()
+      .filter((item) => item.ownerId === ownerId && !acceptingJobIds.has(getItemJobId(item)));
   }
 
   function findItem(clientId: string): QueueItem | undefined {
@@ -102,6 +114,33 @@ export function createQueue(dependencies: QueueDependencies): Queue {
       store.add(item);
       void processor.run();
     }
+  }
+
+  /** The item is stored first, so a kill during the request leaves it queued with its clientId. */
+  async function sendDirectly(
+    item: QueueItem,
+    { job, payload }: AcceptContent,
+  ): Promise<AcceptOutcome> {
+    const { clientId, ownerId } = item;
+    acceptingJobIds.add(job.id);
+    try {
+      addItem(item);
+      await acceptJob(job.id, { ...payload, clientId }, { expectedUserId: ownerId });
+    } catch (error) {
+      acceptingJobIds.delete(job.id);
+      if (isServerUnreachable(error)) {
+        requeueItem(clientId);
+        return 'queued';
+      }
+      store.remove([clientId]);
+      void processor.run();
+      throw error;
+    }
+    acceptingJobIds.delete(job.id);
+    store.update(clientId, { state: 'sent', sentAtMs: Date.now() });
+    onItemSent(item);
+    void processor.run();
+    return 'sent';
   }
 
   function requeueItem(clientId: string, changes: Partial<QueueItem> = {}): void {
@@ -132,19 +171,7 @@ export function createQueue(dependencies: QueueDependencies): Queue {
         addItem(item);
         return 'queued';
       }
-      try {
-        const body = { ...content.payload, clientId };
-        await acceptJob(content.job.id, body, { expectedUserId: item.ownerId });
-      } catch (error) {
-        if (!isServerUnreachable(error)) {
-          throw error;
-        }
-        addItem(item);
-        return 'queued';
-      }
-      addItem({ ...item, state: 'sent', sentAtMs: Date.now() });
-      onItemSent(item);
-      return 'sent';
+      return sendDirectly(item, content);
     },
     updateHazardNote(clientId, note) {
       const item = findItem(clientId);

@@ -1,3 +1,4 @@
+import { HAZARD_KINDS } from '../../constants/hazardKinds';
 import { getRejectionMessage } from '../api/getErrorMessage';
 import type { PushMessage } from '../device/pushGateway';
 import { getItemPhotos, type QueueItem } from './queueItem';
@@ -12,7 +13,9 @@ export function getQueueItemTitle(item: QueueItem): string {
     case 'signature':
       return `Signature for #${item.job.ticketNumber}`;
     case 'hazard':
-      return item.payload.isWithdrawn ? 'Undo of a road alert' : 'Road alert';
+      return item.payload.isWithdrawn
+        ? 'Undo of an alert'
+        : `${HAZARD_KINDS[item.payload.kind].label} alert`;
     case 'safety':
       return 'Safety report';
   }

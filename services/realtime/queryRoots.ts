@@ -5,7 +5,7 @@ export const QUERY_ROOTS_BY_EVENT_TYPE: Record<EventType | 'notification', reado
   job: ['jobs', 'assets', 'permits', 'drivers', 'analytics'],
   permit: ['permits', 'jobs'],
   asset: ['assets', 'presets', 'safetyReports'],
-  hazard: ['hazards'],
+  hazard: ['hazards', 'notifications'],
   safety_report: ['safetyReports'],
   driver: ['drivers'],
   user: ['users', 'drivers'],

@@ -119,7 +119,7 @@ test('a waybill refused after a reassignment is sent once the job is assigned ba
 
   await callApi(office, 'POST', `/jobs/${job.id}/assign`, { driverId: otherDriver.id });
   await setAirplaneMode(page, false);
-  await tapNotification(page, 'The office took this job off your list');
+  await tapNotification(page, 'Dispatch took this job off your list');
   await callApi(office, 'POST', `/jobs/${job.id}/assign`, { driverId: driver.id });
   await page.getByRole('button', { name: 'Retry' }).click();
 

@@ -56,7 +56,7 @@ test('upload queue', async ({ company, openPhone }) => {
   await page.unrouteAll();
   await callApi(company.office, 'POST', `/jobs/${job.id}/cancel`);
   await page.getByRole('button', { name: 'Retry' }).click();
-  await expect(page.getByText('The office cancelled this job.')).toBeVisible();
+  await expect(page.getByText('Dispatch cancelled this job.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'System banner' })).toBeHidden();
   await captureVariants(page, 'queue/queue-rejected');
 

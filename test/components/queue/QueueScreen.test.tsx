@@ -47,7 +47,7 @@ describe('a rejected waybill', () => {
   it('appears in the Inbox with its reason', async () => {
     await renderWithRejectedWaybill('/inbox');
 
-    expect(await screen.findByText('The office cancelled this job.')).toBeOnTheScreen();
+    expect(await screen.findByText('Dispatch cancelled this job.')).toBeOnTheScreen();
   });
 
   it('is sent with Retry', async () => {

@@ -48,6 +48,21 @@ it('shows what was missed offline at the reconnect, oldest first', async () => {
   expect(app.getShownTitles()).toEqual(['New job #1001', 'New job #1002']);
 });
 
+it('shows a missed permit change however many hazard alerts followed it', async () => {
+  const app = await createPushApp();
+  const hazardAlerts = [7, 6, 5, 4, 3, 2].map((number) =>
+    buildNotification(number, { type: 'hazard' }),
+  );
+  app.inbox.unshift(
+    ...hazardAlerts,
+    buildNotification(1, { type: 'permit_status', title: 'TX permit blocked' }),
+  );
+
+  await app.services.sync.run();
+
+  expect(app.getShownTitles()).toContain('TX permit blocked');
+});
+
 it('has shown what was missed by the time a background run ends', async () => {
   const app = await createPushApp();
   app.inbox.unshift(buildNotification(1));

@@ -22,6 +22,8 @@ import {
   type QueueTestApp,
 } from '../../support/queue';
 
+const JOB_STEP_ROUTES = ['POST /jobs/job-1/accept', 'POST /waybills', 'POST /signatures'];
+
 function getStoredRoutes({ server }: QueueTestApp) {
   return server.records.map((record) => record.route);
 }
@@ -42,11 +44,7 @@ describe('order', () => {
 
     await setOnline(app, true);
 
-    expect(getStoredRoutes(app)).toEqual([
-      'POST /jobs/job-1/accept',
-      'POST /waybills',
-      'POST /signatures',
-    ]);
+    expect(getStoredRoutes(app)).toEqual(JOB_STEP_ROUTES);
   });
 
   it.each([
@@ -79,18 +77,28 @@ describe('order', () => {
 
     expect(getUnsentItems(app)).toMatchObject([{ kind: 'waybill' }]);
   });
+});
 
-  it('sends a new accept past the rejected waybill of a job that was assigned back', async () => {
-    const app = await createQueueTestApp({
-      handlers: { 'POST /waybills': buildErrorResponse(409, 'job_reassigned') },
-    });
-    await enqueueWaybill(app);
+describe('a job that is assigned back and accepted again', () => {
+  it.each(['POST /jobs/job-1/accept', 'POST /waybills'])(
+    'sends its signed waybill after %s was rejected',
+    async (route) => {
+      const app = await createQueueTestApp({ isOnline: false });
+      await app.services.queue.submit(buildAcceptContent());
+      await enqueueSignedWaybill(app);
+      const restoreRoute = interceptRoute(app, route, () =>
+        buildErrorResponse(409, 'job_reassigned'),
+      );
+      await setOnline(app, true);
+      restoreRoute();
 
-    app.services.queue.enqueue(buildAcceptContent());
-    await flushPromises();
+      await app.services.queue.submit(buildAcceptContent());
+      await flushPromises();
 
-    expect(getStoredRoutes(app)).toEqual(['POST /jobs/job-1/accept']);
-  });
+      expect(getStoredRoutes(app).slice(-3)).toEqual(JOB_STEP_ROUTES);
+      expect(getUnsentItems(app)).toEqual([]);
+    },
+  );
 });
 
 describe('persistence', () => {
@@ -238,6 +246,39 @@ describe('an accept', () => {
       clientId: content.clientId,
       queuedAt,
     });
+  });
+
+  it('is repeated with its clientId at launch after a kill during the direct request', async () => {
+    const app = await createQueueTestApp();
+    const restoreRoute = interceptRoute(app, 'POST /jobs/job-1/accept', waitForever);
+    const content = buildAcceptContent();
+    void app.services.queue.submit(content);
+    await flushPromises();
+    restoreRoute();
+
+    await relaunchApp(app);
+
+    expect(app.server.records).toMatchObject([{ clientId: content.clientId }]);
+  });
+
+  it('is not also sent by the queue while the server can still refuse it', async () => {
+    const app = await createQueueTestApp({ handlers: { 'POST /jobs/job-1/accept': waitForever } });
+    void app.services.queue.submit(buildAcceptContent());
+
+    await enqueueHazard(app);
+
+    expect(app.api.getRequests('POST /jobs/job-1/accept')).toHaveLength(1);
+  });
+
+  it('is queued while the signature that frees its truck waits behind a missing photo', async () => {
+    const app = await createQueueTestApp({ isOnline: false });
+    const { photos } = await enqueueSignedWaybill(app, { job: FIRST_JOB });
+    await app.device.files.remove(`${photos[0]?.id}.jpg`);
+    await setOnline(app, true);
+
+    const outcome = await app.services.queue.submit(buildAcceptContent(SECOND_JOB));
+
+    expect(outcome).toBe('queued');
   });
 
   it('is queued while the signature that frees its truck is still on its way', async () => {

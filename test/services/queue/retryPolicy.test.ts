@@ -159,7 +159,7 @@ describe('a rejection', () => {
     expect(app.device.push.shownMessages.getState()).toMatchObject([
       {
         title: 'Waybill for #1001 was not sent',
-        body: 'The office cancelled this job.',
+        body: 'Dispatch cancelled this job.',
         deepLink: '/queue',
       },
     ]);

@@ -4,7 +4,7 @@ import { activeHazardsQuery } from '../../../services/queries/hazards';
 import { createJobQuery, unfinishedJobsQuery } from '../../../services/queries/jobs';
 import { notificationsQuery } from '../../../services/queries/notifications';
 import { presetsQuery } from '../../../services/queries/presets';
-import { buildPage } from '../../support/fakeApi';
+import { buildPage, type FakeHandler } from '../../support/fakeApi';
 import { createFakeSocketServer } from '../../support/fakeSocketServer';
 import { buildJobDetail, buildJobSummary } from '../../support/jobs';
 import { createQueueTestApp, relaunchApp, setOnline } from '../../support/queue';
@@ -35,16 +35,38 @@ it.each([
   expect(services.queryClient.getQueryData(query.queryKey)).toBeDefined();
 });
 
-it('updates a saved job that is not on screen after a live event', async () => {
-  const { openSocket, sendMessage } = createFakeSocketServer();
-  const { api, services } = await createQueueTestApp({ openSocket, handlers: HANDLERS });
-  api.handlers['GET /jobs/job-1'] = buildJobDetail({ notes: 'Gate code 4410' });
+describe('a saved job that is not on screen', () => {
+  async function getSavedJobAfterEvent(changedHandlers: Record<string, FakeHandler>) {
+    const { openSocket, sendMessage } = createFakeSocketServer();
+    const { api, services } = await createQueueTestApp({ openSocket, handlers: HANDLERS });
+    await jest.advanceTimersByTimeAsync(2_000);
+    Object.assign(api.handlers, changedHandlers);
+    sendMessage({ type: 'job', id: 'job-1' });
+    await jest.advanceTimersByTimeAsync(2_000);
+    return services.queryClient.getQueryData(createJobQuery('job-1').queryKey);
+  }
 
-  sendMessage({ type: 'job', id: 'job-1' });
-  await jest.advanceTimersByTimeAsync(2_000);
+  it('is updated after an edit', async () => {
+    const savedJob = await getSavedJobAfterEvent({
+      'GET /jobs/job-1': buildJobDetail({ notes: 'Gate code 4410' }),
+    });
 
-  expect(services.queryClient.getQueryData(createJobQuery('job-1').queryKey)).toMatchObject({
-    notes: 'Gate code 4410',
+    expect(savedJob).toMatchObject({ notes: 'Gate code 4410' });
+  });
+
+  it('is updated once it is delivered', async () => {
+    const savedJob = await getSavedJobAfterEvent({
+      'GET /jobs': buildPage([buildJobSummary({ status: 'awaiting_approval' })]),
+      'GET /jobs/job-1': buildJobDetail({ status: 'awaiting_approval' }),
+    });
+
+    expect(savedJob).toMatchObject({ status: 'awaiting_approval' });
+  });
+
+  it("is erased once it leaves the driver's list", async () => {
+    const savedJob = await getSavedJobAfterEvent({ 'GET /jobs': buildPage([]) });
+
+    expect(savedJob).toBeUndefined();
   });
 });
 
