@@ -1,10 +1,24 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { StatusAppearance } from '../constants/theme';
-import { declineJob, type DeclinedJob, type JobSummary } from '../services/api/generated';
+import {
+  declineJob,
+  type DeclinedJob,
+  type JobDetail,
+  type JobSummary,
+} from '../services/api/generated';
 import { unfinishedJobsQuery } from '../services/queries/jobs';
+import type { AcceptOutcome } from '../services/queue/createQueue';
 import type { AcceptContent } from '../services/queue/queueItem';
 import { getPermitBadge } from '../utils/jobPermits';
+import { convertToLocalDateTime } from '../utils/timeZones';
+import { useCompanyTimeZone } from './useCompany';
+import { useCurrentTime } from './useCurrentTime';
 import { useJob } from './useJobs';
 import { useJobWithQueue } from './useQueue';
 import { useServices } from './useServices';
@@ -12,7 +26,7 @@ import { useServices } from './useServices';
 type Acceptance = AcceptContent & { clientId: string };
 
 /** A refusal means that the saved units or permits were out of date, so both are refetched. */
-export function useAcceptJob(): UseMutationResult<'sent' | 'queued', Error, Acceptance> {
+export function useAcceptJob(): UseMutationResult<AcceptOutcome, Error, Acceptance> {
   const { queue, queryClient } = useServices();
   return useMutation({
     mutationFn: (acceptance: Acceptance) => queue.submit(acceptance),
@@ -39,7 +53,16 @@ export function useDeclineJob(jobId: string): UseMutationResult<DeclinedJob, Err
   });
 }
 
+/** Applies the queue and today's date, since a blanket permit can expire while the phone is offline. */
+export function useUpToDateJob({
+  data,
+  dataUpdatedAt,
+}: UseQueryResult<JobDetail>): JobDetail | undefined {
+  const job = useJobWithQueue(data, dataUpdatedAt);
+  const { date: today } = convertToLocalDateTime(useCurrentTime(), useCompanyTimeZone());
+  return job && job.tripDate < today ? { ...job, tripDate: today } : job;
+}
+
 export function usePermitBadge(job: JobSummary): StatusAppearance | null {
-  const { data, dataUpdatedAt } = useJob(job.id);
-  return getPermitBadge(job, useJobWithQueue(data, dataUpdatedAt));
+  return getPermitBadge(job, useUpToDateJob(useJob(job.id)));
 }

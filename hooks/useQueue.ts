@@ -75,7 +75,14 @@ export function useAssetsWithQueue(
   );
 }
 
-export function useWaybillDraft(jobId: string): WaybillDraft | undefined {
+export function useWaybillDrafts(): WaybillDraft[] {
   const { waybillDrafts } = useStores();
-  return useSyncExternalStore(waybillDrafts.subscribe, () => waybillDrafts.find(jobId));
+  return useSyncExternalStore(
+    waybillDrafts.subscribe,
+    useShallow<void, WaybillDraft[]>(waybillDrafts.list),
+  );
+}
+
+export function useWaybillDraft(jobId: string): WaybillDraft | undefined {
+  return useWaybillDrafts().find(({ job }) => job.id === jobId);
 }

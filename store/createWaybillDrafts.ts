@@ -15,19 +15,21 @@ export interface WaybillDraft {
   /** Becomes the clientId of the queue item. */
   clientId: string;
   ownerId: string | null;
-  jobId: string;
+  job: QueuedJob;
   photos: QueuedPhoto[];
 }
 
 /** The photos taken for a job before Save, which survive the app being killed. */
 export interface WaybillDrafts {
-  find(jobId: string): WaybillDraft | undefined;
+  /** Returns the signed-in user's drafts. */
+  list(): WaybillDraft[];
   subscribe(listener: () => void): Unsubscribe;
   /** Throws when the draft could not be persisted, as does `enqueue`. */
-  addPhoto(jobId: string, photoId: string): void;
+  addPhoto(job: QueuedJob, photoId: string): void;
   removePhoto(jobId: string, photoId: string): Promise<void>;
+  discard(jobId: string): Promise<void>;
   /** Moves the job's draft to the queue. Does nothing when there is none. */
-  enqueue(job: QueuedJob): void;
+  enqueue(jobId: string): void;
 }
 
 interface WaybillDraftDependencies {
@@ -51,8 +53,12 @@ export function createWaybillDrafts({
     return records.getAll().filter((draft) => !queuedIds.includes(draft.clientId));
   }
 
+  function listOwnDrafts(): WaybillDraft[] {
+    return listDrafts().filter(({ ownerId }) => ownerId === getOwnerId());
+  }
+
   function findDraft(jobId: string): WaybillDraft | undefined {
-    return listDrafts().find((draft) => draft.jobId === jobId && draft.ownerId === getOwnerId());
+    return listOwnDrafts().find(({ job }) => job.id === jobId);
   }
 
   function listOtherDrafts(draft: WaybillDraft): WaybillDraft[] {
@@ -60,13 +66,13 @@ export function createWaybillDrafts({
   }
 
   return {
-    find: findDraft,
+    list: listOwnDrafts,
     subscribe: records.subscribe,
-    addPhoto(jobId, photoId) {
-      const draft = findDraft(jobId) ?? {
+    addPhoto({ id, ticketNumber }, photoId) {
+      const draft = findDraft(id) ?? {
         clientId: createUuid(),
         ownerId: getOwnerId(),
-        jobId,
+        job: { id, ticketNumber },
         photos: [],
       };
       const photos = [...draft.photos, { id: photoId }];
@@ -81,11 +87,18 @@ export function createWaybillDrafts({
         await removePhotoFiles(files, [{ id: photoId }]);
       }
     },
-    enqueue({ id, ticketNumber }) {
-      const draft = findDraft(id);
+    async discard(jobId) {
+      const draft = findDraft(jobId);
       if (draft) {
-        const { clientId, photos } = draft;
-        queue.enqueue({ kind: 'waybill', clientId, job: { id, ticketNumber }, photos });
+        records.saveIfPossible(listOtherDrafts(draft));
+        await removePhotoFiles(files, draft.photos);
+      }
+    },
+    enqueue(jobId) {
+      const draft = findDraft(jobId);
+      if (draft) {
+        const { clientId, job, photos } = draft;
+        queue.enqueue({ kind: 'waybill', clientId, job, photos });
         records.saveIfPossible(listOtherDrafts(draft));
       }
     },

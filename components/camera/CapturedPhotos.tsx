@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { AppText } from '../ui/AppText';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import type { Photo } from '../ui/PhotoViewer';
+import { DeletePhotoSheet } from './DeletePhotoSheet';
 import { THUMBNAIL_STRIP_HEIGHT, ThumbnailStrip } from './ThumbnailStrip';
 
 interface CapturedPhotosProps {
@@ -17,13 +17,6 @@ interface CapturedPhotosProps {
 export function CapturedPhotos({ photos, hint, onDelete }: CapturedPhotosProps): ReactElement {
   const [photoIdToDelete, setPhotoIdToDelete] = useState<string | null>(null);
 
-  function deletePhoto(): void {
-    if (photoIdToDelete !== null) {
-      onDelete(photoIdToDelete);
-    }
-    setPhotoIdToDelete(null);
-  }
-
   return (
     <>
       {photos.length > 0 ? (
@@ -35,13 +28,9 @@ export function CapturedPhotos({ photos, hint, onDelete }: CapturedPhotosProps):
           </AppText>
         </View>
       )}
-      <ConfirmSheet
-        isVisible={photoIdToDelete !== null}
-        title="Delete this photo?"
-        message="You can take it again."
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={deletePhoto}
+      <DeletePhotoSheet
+        photoId={photoIdToDelete}
+        onDelete={onDelete}
         onClose={() => setPhotoIdToDelete(null)}
       />
     </>

@@ -3,32 +3,23 @@ import type { ReactElement } from 'react';
 
 import { JOB_STATUS_APPEARANCES } from '../../constants/jobs';
 import type { StatusAppearance } from '../../constants/theme';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useQueuedAppearance } from '../../hooks/useQueuedAppearance';
 import { joinDetails } from '../../utils/text';
 import { IconSquare } from '../ui/IconSquare';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
-import { hasUploadProblem, type DriverJob } from './driverJobRows';
+import { hasUploadProblem, NOT_SENT_APPEARANCE, type DriverJob } from './driverJobRows';
 
-function getSyncAppearance(job: DriverJob, isOnline: boolean): StatusAppearance {
+function getSyncAppearance(job: DriverJob, queuedAppearance: StatusAppearance): StatusAppearance {
   if (job.queueState === null) {
     return JOB_STATUS_APPEARANCES.awaiting_approval;
   }
-  if (hasUploadProblem(job)) {
-    return { label: 'Not sent. Tap to see why.', tone: 'danger', icon: 'alert-circle' };
-  }
-  return isOnline
-    ? { label: 'Saved on this phone. Sending…', tone: 'info', icon: 'cloud-upload-outline' }
-    : {
-        label: 'Saved on this phone. Sends with signal.',
-        tone: 'neutral',
-        icon: 'cloud-upload-outline',
-      };
+  return hasUploadProblem(job) ? NOT_SENT_APPEARANCE : queuedAppearance;
 }
 
 export function DeliveredJobCard({ job }: { job: DriverJob }): ReactElement {
   const router = useRouter();
-  const { label, tone, icon } = getSyncAppearance(job, useIsOnline());
+  const { label, tone, icon } = getSyncAppearance(job, useQueuedAppearance());
   return (
     <Panel variant="list">
       <ListRow

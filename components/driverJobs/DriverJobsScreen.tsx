@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useCompanyTimeZone } from '../../hooks/useCompany';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useUnfinishedJobs } from '../../hooks/useJobs';
-import { useJobsWithQueue } from '../../hooks/useQueue';
+import { useJobsWithQueue, useWaybillDrafts } from '../../hooks/useQueue';
 import { formatDate } from '../../utils/times';
 import { EmptyDrawing } from '../drawings/EmptyDrawing';
 import { JobCard } from '../jobs/JobCard';
@@ -16,6 +16,7 @@ import { ScreenContainer } from '../ui/ScreenContainer';
 import { SectionHeading } from '../ui/SectionHeading';
 import { SkeletonList } from '../ui/SkeletonList';
 import { TabHeader } from '../ui/TabHeader';
+import { UnsentPhotosCard } from '../waybill/UnsentPhotosCard';
 import { DeliveredJobCard } from './DeliveredJobCard';
 import { buildDriverJobRows, getDriverJobFlags, type DriverJobRow } from './driverJobRows';
 import { FeaturedJobCard } from './FeaturedJobCard';
@@ -38,6 +39,12 @@ export function DriverJobsScreen(): ReactElement {
   const today = formatDate(useCurrentTime(), useCompanyTimeZone(), 'EEEE, MMMM d');
   const query = useUnfinishedJobs();
   const jobs = useJobsWithQueue(query.data ?? [], query.dataUpdatedAt);
+  const signableJobIds = jobs
+    .filter((job) => job.allowedActions.includes('sign'))
+    .map((job) => job.id);
+  const orphanedDrafts = useWaybillDrafts().filter(
+    ({ job }) => query.data && !signableJobIds.includes(job.id),
+  );
 
   return (
     <ScreenContainer
@@ -62,12 +69,16 @@ export function DriverJobsScreen(): ReactElement {
         getItemKey={(row) => (row.type === 'heading' ? row.title : row.job.id)}
         getItemType={({ type }) => type}
         renderItem={renderRow}
+        header={
+          orphanedDrafts.length > 0 &&
+          orphanedDrafts.map((draft) => <UnsentPhotosCard key={draft.clientId} draft={draft} />)
+        }
         skeleton={<SkeletonList shape="card" count={3} />}
         emptyView={
           <EmptyView
             drawing={<EmptyDrawing name="noJobs" />}
             title="No jobs assigned"
-            message="Your next load shows here as soon as dispatch assigns it."
+            message="Your next job shows here as soon as dispatch assigns it."
             action={{
               label: 'See past jobs',
               variant: 'outline',

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useCompanyTimeZone } from '../../hooks/useCompany';
 import { usePermitBadge } from '../../hooks/useDriverJobs';
-import { getNextDriverAction } from '../../utils/driverActions';
 import { formatJobUnits, getJobStatusAppearance } from '../../utils/jobLabels';
 import { joinDetails } from '../../utils/text';
 import { formatDateTime } from '../../utils/times';
@@ -14,6 +13,7 @@ import { Panel } from '../ui/Panel';
 import { RouteStops } from '../ui/RouteStops';
 import { StatusBadge } from '../ui/StatusBadge';
 import { StepProgress } from '../ui/StepProgress';
+import { getNextDriverAction } from './driverActions';
 import { getQueueFlags, type DriverJob } from './driverJobRows';
 import { NextActionButton } from './NextActionButton';
 

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { DriverAction } from '../../utils/driverActions';
 import { ActionButton } from '../ui/ActionButton';
+import type { DriverAction } from './driverActions';
 
 /** Fills the remaining width of a row. */
 export function NextActionButton({ label, icon, path }: DriverAction): ReactElement {

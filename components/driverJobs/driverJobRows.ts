@@ -11,6 +11,12 @@ type JobRowType = 'featured' | 'card' | 'delivered';
 export type DriverJobRow =
   { type: 'heading'; title: string } | { type: JobRowType; job: DriverJob };
 
+export const NOT_SENT_APPEARANCE: StatusAppearance = {
+  label: 'Not sent. See the upload queue.',
+  tone: 'danger',
+  icon: 'cloud-offline',
+};
+
 function buildSection(title: string, type: JobRowType, jobs: DriverJob[]): DriverJobRow[] {
   return jobs.length > 0 ? [{ type: 'heading', title }, ...jobs.map((job) => ({ type, job }))] : [];
 }
@@ -37,9 +43,7 @@ export function hasUploadProblem({ queueState }: DriverJob): boolean {
 }
 
 export function getQueueFlags(job: DriverJob): StatusAppearance[] {
-  return hasUploadProblem(job)
-    ? [{ label: 'Not sent. Check your upload queue.', tone: 'danger', icon: 'cloud-offline' }]
-    : [];
+  return hasUploadProblem(job) ? [NOT_SENT_APPEARANCE] : [];
 }
 
 /** A returned ticket shows the office's reason in place of the generic attention reason. */

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HAZARD_KINDS } from '../../constants/hazardKinds';
-import { spacing, type StatusAppearance } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
+import { useQueuedAppearance } from '../../hooks/useQueuedAppearance';
 import type { ActiveHazard } from '../../services/hazards/activeHazards';
 import { formatRelativePosition, type Coordinates } from '../../utils/coordinates';
 import { formatShortName } from '../../utils/names';
@@ -10,12 +11,6 @@ import { AppText } from '../ui/AppText';
 import { IconSquare } from '../ui/IconSquare';
 import { Panel } from '../ui/Panel';
 import { formatTimeLeft } from './formatTimeLeft';
-
-const UNSENT_FLAG: StatusAppearance = {
-  label: 'Saved on this phone. Sends with signal.',
-  tone: 'neutral',
-  icon: 'cloud-upload-outline',
-};
 
 interface HazardCardProps {
   hazard: ActiveHazard;
@@ -26,9 +21,10 @@ interface HazardCardProps {
 
 export function HazardCard({ hazard, ownPosition, nowMs, onPress }: HazardCardProps): ReactElement {
   const { label, icon, tone } = HAZARD_KINDS[hazard.kind];
+  const queuedFlag = useQueuedAppearance();
   const author = hazard.driverName === undefined ? 'you' : formatShortName(hazard.driverName);
   return (
-    <Panel onPress={onPress} flags={hazard.isUnsent ? [UNSENT_FLAG] : []} contentStyle={styles.row}>
+    <Panel onPress={onPress} flags={hazard.isUnsent ? [queuedFlag] : []} contentStyle={styles.row}>
       <IconSquare icon={icon} tone={tone} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{label}</AppText>

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { HAZARD_KINDS, SUGGESTED_HAZARD_NOTES } from '../../constants/hazardKinds';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useUnsentItems } from '../../hooks/useQueue';
+import { useQueuedAppearance } from '../../hooks/useQueuedAppearance';
 import type { HazardKind } from '../../services/api/generated';
 import { MAX_TEXT_LENGTH } from '../../services/api/generated/rules';
 import { ActionButton } from '../ui/ActionButton';
@@ -12,14 +13,21 @@ import { TextField } from '../ui/TextField';
 const NOTE_TIMEOUT_SECONDS = 10;
 
 interface HazardNoteSheetProps {
+  clientId: string;
   kind: HazardKind;
   onFinish: (note: string) => void;
   onUndo: () => void;
 }
 
 /** Finishes by itself after 10 s, unless the driver has started typing by then. */
-export function HazardNoteSheet({ kind, onFinish, onUndo }: HazardNoteSheetProps): ReactElement {
-  const isOnline = useIsOnline();
+export function HazardNoteSheet({
+  clientId,
+  kind,
+  onFinish,
+  onUndo,
+}: HazardNoteSheetProps): ReactElement {
+  const queuedMessage = useQueuedAppearance().label;
+  const isUnsent = useUnsentItems().some((item) => item.clientId === clientId);
   const [note, setNote] = useState('');
   const [isTyping, setIsTyping] = useState(false);
   const [remainingSeconds, setRemainingSeconds] = useState(NOTE_TIMEOUT_SECONDS);
@@ -43,10 +51,8 @@ export function HazardNoteSheet({ kind, onFinish, onUndo }: HazardNoteSheetProps
   return (
     <BottomSheet
       isVisible
-      title={`${HAZARD_KINDS[kind].label} ${isOnline ? 'posted' : 'saved'}`}
-      message={
-        isOnline ? 'It goes to the other drivers now.' : 'It sends as soon as you have signal.'
-      }
+      title={`${HAZARD_KINDS[kind].label} ${isUnsent ? 'saved' : 'posted'}`}
+      message={isUnsent ? queuedMessage : 'The other drivers can see it now.'}
       onClose={finishNote}
       footer={
         <>

@@ -67,7 +67,7 @@ export function HazardReporter({ permission }: { permission: PermissionState }):
       {postedHazard && (
         <HazardNoteSheet
           key={postedHazard.clientId}
-          kind={postedHazard.kind}
+          {...postedHazard}
           onFinish={(note) => finishNote(postedHazard, note)}
           onUndo={() => undoHazard(postedHazard)}
         />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { ActionButton } from '../ui/ActionButton';
 import { FlagStrip } from '../ui/FlagStrip';
@@ -9,13 +10,16 @@ import { FlagStrip } from '../ui/FlagStrip';
 export function PositionSharingNotice(): ReactElement | null {
   const { device, positionSharing } = useServices();
   const status = useStore(positionSharing);
+  const isOnline = useIsOnline();
 
   if (status === 'off') {
     return null;
   }
   if (status === 'sharing') {
-    return (
+    return isOnline ? (
       <FlagStrip tone="info" icon="navigate" label="Dispatch sees your position on this job" />
+    ) : (
+      <FlagStrip tone="neutral" icon="navigate" label="Dispatch can’t see you with no signal" />
     );
   }
   return (

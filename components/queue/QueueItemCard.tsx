@@ -35,7 +35,7 @@ interface QueueItemCardProps {
 
 function getWaitingReason({ item, earlierItems }: QueueItemCardProps): string | null {
   if (isHeldBack(item, earlierItems)) {
-    return 'Sends after this ticket’s earlier step.';
+    return 'Sends after this job’s earlier step.';
   }
   return item.retryDelayMs === null ? null : 'Couldn’t get through. It will try again by itself.';
 }

@@ -21,7 +21,7 @@ function CategoryRow({
   return (
     <ListRow
       title={label}
-      subtitle={draft ? 'Not sent. Tap to finish.' : description}
+      subtitle={draft ? 'Tap to finish it' : description}
       leading={<IconSquare icon={icon} tone={tone} />}
       trailing={draft && <StatusBadge {...SAFETY_REPORT_APPEARANCES.draft} />}
       onPress={() => onSelect(category)}

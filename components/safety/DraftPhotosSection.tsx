@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { usePermission } from '../../hooks/usePermission';
 import { useAddLibraryPhotos, useSafetyDraft } from '../../hooks/useSafetyDraft';
@@ -9,6 +9,7 @@ import type { SafetyCategory } from '../../services/api/generated';
 import { MAX_SAFETY_PHOTO_COUNT } from '../../services/api/generated/rules';
 import { getPhotoSource } from '../../services/queue/photoFiles';
 import { formatPhotoLocation } from '../../utils/safetyLabels';
+import { DeletePhotoSheet } from '../camera/DeletePhotoSheet';
 import { LocationNotice } from '../map/LocationNotice';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -25,6 +26,7 @@ export function DraftPhotosSection({ category }: { category: SafetyCategory }): 
   const locationPermission = usePermission(device.location.permission);
   const libraryImport = useAddLibraryPhotos(category);
   const photos = useSafetyDraft(category)?.photos ?? [];
+  const [photoIdToDelete, setPhotoIdToDelete] = useState<string | null>(null);
   const remainingCount = MAX_SAFETY_PHOTO_COUNT - photos.length;
 
   function showLimitMessage(): void {
@@ -62,7 +64,7 @@ export function DraftPhotosSection({ category }: { category: SafetyCategory }): 
               source: getPhotoSource(device.files, photo.id),
               caption: formatPhotoLocation(photo),
             }))}
-            onRemove={(photoId) => void safetyDrafts.removePhoto(category, photoId)}
+            onRemove={setPhotoIdToDelete}
           />
         )}
         <ColumnRow>
@@ -86,6 +88,11 @@ export function DraftPhotosSection({ category }: { category: SafetyCategory }): 
           />
         </ColumnRow>
       </Panel>
+      <DeletePhotoSheet
+        photoId={photoIdToDelete}
+        onDelete={(photoId) => void safetyDrafts.removePhoto(category, photoId)}
+        onClose={() => setPhotoIdToDelete(null)}
+      />
     </>
   );
 }

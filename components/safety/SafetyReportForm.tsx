@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { SAFETY_CATEGORY_APPEARANCES } from '../../constants/safety';
 import { spacing } from '../../constants/theme';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useQueuedAppearance } from '../../hooks/useQueuedAppearance';
 import { useStores } from '../../hooks/useStores';
 import type { SafetyCategory } from '../../services/api/generated';
 import { listShownQuestions } from '../../utils/safetyAnswers';
@@ -29,14 +29,11 @@ export function SafetyReportForm({ category }: { category: SafetyCategory }): Re
   const { safetyDrafts } = useStores();
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const isOnline = useIsOnline();
+  const queuedMessage = useQueuedAppearance().label;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function finishReport(): void {
-    showSuccessToast(
-      'Report saved',
-      isOnline ? 'Sending it to the office.' : 'It sends when you have signal.',
-    );
+    showSuccessToast('Report filed', queuedMessage);
     // The driver may have left while the report waited for a photo's position.
     if (navigation.isFocused()) {
       goBack();

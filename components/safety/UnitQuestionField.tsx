@@ -7,7 +7,7 @@ import { joinDetails } from '../../utils/text';
 import { SelectField } from '../ui/SelectField';
 import type { QuestionFieldProps } from './questionFieldProps';
 
-/** Lists the units of the driver's current load first. */
+/** Lists the units of the driver's current job first. */
 export function UnitQuestionField({
   question,
   answer,
@@ -20,7 +20,7 @@ export function UnitQuestionField({
     .filter(({ status }) => status !== 'retired')
     .map(({ id, type, unitNumber }) => {
       const isCurrent = [job?.truckUnitNumber, job?.trailerUnitNumber].includes(unitNumber);
-      const description = joinDetails(ASSET_TYPE_LABELS[type], isCurrent && 'On your current load');
+      const description = joinDetails(ASSET_TYPE_LABELS[type], isCurrent && 'On your current job');
       return { value: id, label: unitNumber, description, isCurrent };
     })
     .sort((first, second) => Number(second.isCurrent) - Number(first.isCurrent));

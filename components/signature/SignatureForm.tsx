@@ -7,7 +7,7 @@ import { STORAGE_FULL_MESSAGE } from '../../constants/errorMessages/uploads';
 import { radii, spacing, type StatusAppearance } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useQueuedAppearance } from '../../hooks/useQueuedAppearance';
 import { useServices } from '../../hooks/useServices';
 import type { JobDetail } from '../../services/api/generated';
 import { MAX_NAME_LENGTH } from '../../services/api/generated/rules';
@@ -47,7 +47,7 @@ export function SignatureForm({ job, waybillClientId }: SignatureFormProps): Rea
   const { queue } = useServices();
   const { colors } = useAppTheme();
   const goBack = useGoBack();
-  const isOnline = useIsOnline();
+  const queuedMessage = useQueuedAppearance().label;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [clientId] = useState(() => createUuid());
   const [signerName, setSignerName] = useState('');
@@ -78,10 +78,7 @@ export function SignatureForm({ job, waybillClientId }: SignatureFormProps): Rea
       return;
     }
     setOutcome('saved');
-    showSuccessToast(
-      `#${job.ticketNumber} signed`,
-      isOnline ? 'Sending it to the office.' : 'It sends when you have signal.',
-    );
+    showSuccessToast(`#${job.ticketNumber} signed`, queuedMessage);
     allowLeaving();
     goBack();
   }

@@ -24,6 +24,13 @@ function roundPoint(x: number, y: number): SignaturePoint {
   return { x: Math.round(x * 10) / 10, y: Math.round(y * 10) / 10 };
 }
 
+/** A touch that closes the keyboard draws nothing, because the pad then moves under the finger. */
+function shouldStartStroke(): boolean {
+  const wasKeyboardVisible = Keyboard.isVisible();
+  Keyboard.dismiss();
+  return !wasKeyboardVisible;
+}
+
 /** Keep it out of scroll views, which take over vertical strokes. */
 export function SignaturePad({ strokes, onChange, onResize }: SignaturePadProps): ReactElement {
   const { colors } = useAppTheme();
@@ -34,7 +41,6 @@ export function SignaturePad({ strokes, onChange, onResize }: SignaturePadProps)
   function handleTouchStart({ nativeEvent }: GestureResponderEvent): void {
     const { identifier, locationX, locationY, pageX, pageY } = nativeEvent;
     strokeStart.current = { identifier, padLeft: pageX - locationX, padTop: pageY - locationY };
-    Keyboard.dismiss();
     onChange((current) => startStroke(current, roundPoint(locationX, locationY)));
   }
 
@@ -56,7 +62,7 @@ export function SignaturePad({ strokes, onChange, onResize }: SignaturePadProps)
       onLayout={({ nativeEvent: { layout } }) =>
         onResize({ padWidth: layout.width, padHeight: layout.height })
       }
-      onStartShouldSetResponder={() => true}
+      onStartShouldSetResponder={shouldStartStroke}
       onResponderTerminationRequest={() => false}
       onResponderGrant={handleTouchStart}
       onResponderMove={handleTouchMove}

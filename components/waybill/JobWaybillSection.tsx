@@ -7,6 +7,7 @@ import type { JobWithQueue } from '../../services/queue/applyQueuedItems';
 import { formatCount } from '../../utils/text';
 import { ActionButton } from '../ui/ActionButton';
 import { SectionHeading } from '../ui/SectionHeading';
+import { UnsentPhotosCard } from './UnsentPhotosCard';
 import { WaybillDraftCard } from './WaybillDraftCard';
 import { WaybillReceipt } from './WaybillReceipt';
 
@@ -14,6 +15,7 @@ export function JobWaybillSection({ job }: { job: JobWithQueue<JobDetail> }): Re
   const [areEarlierVisible, setAreEarlierVisible] = useState(false);
   const [newestWaybill, ...earlierWaybills] = [...useJobWaybills(job).waybills].reverse();
   const draft = useWaybillDraft(job.id);
+  const DraftCard = job.allowedActions.includes('sign') ? WaybillDraftCard : UnsentPhotosCard;
 
   if (newestWaybill === undefined && draft === undefined) {
     return null;
@@ -21,7 +23,7 @@ export function JobWaybillSection({ job }: { job: JobWithQueue<JobDetail> }): Re
   return (
     <>
       <SectionHeading title="Waybill" />
-      {draft && <WaybillDraftCard draft={draft} canFinish={job.allowedActions.includes('sign')} />}
+      {draft && <DraftCard draft={draft} />}
       {newestWaybill && <WaybillReceipt waybill={newestWaybill} />}
       {earlierWaybills.length > 0 && (
         <ActionButton

@@ -1,5 +1,4 @@
-import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { STORAGE_FULL_MESSAGE } from '../../constants/errorMessages/uploads';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -11,7 +10,9 @@ import {
   MAX_WAYBILL_PHOTO_COUNT,
   WAYBILL_PHOTO_SOFT_CAP,
 } from '../../services/api/generated/rules';
+import type { WaybillDraft } from '../../store/createWaybillDrafts';
 import { PhotoCamera } from '../camera/PhotoCamera';
+import { SignatureStep } from '../signature/SignatureStep';
 import { showErrorToast } from '../ui/toast';
 import { SignableJobGate } from './SignableJobGate';
 
@@ -22,20 +23,25 @@ const SOFT_CAP_WARNING = `More than ${WAYBILL_PHOTO_SOFT_CAP} photos will be slo
 
 function WaybillCamera({ job }: { job: JobDetail }): ReactElement {
   const { waybillDrafts } = useStores();
-  const router = useRouter();
   const goBack = useGoBack();
-  const photos = useWaybillDraft(job.id)?.photos ?? [];
+  const draft = useWaybillDraft(job.id);
+  const photos = draft?.photos ?? [];
+  const [savedDraft, setSavedDraft] = useState<WaybillDraft>();
   const { waybills } = useJobWaybills(job);
 
   function saveWaybill(): void {
     try {
-      waybillDrafts.enqueue(job);
-      router.replace(`/jobs/${job.id}/signature`);
+      waybillDrafts.enqueue(job.id);
+      setSavedDraft(draft);
     } catch {
       showErrorToast('The waybill wasn’t saved', STORAGE_FULL_MESSAGE);
     }
   }
 
+  // The signature's own route would not open for a job that the office has taken away meanwhile.
+  if (savedDraft) {
+    return <SignatureStep job={job} waybill={savedDraft} />;
+  }
   return (
     <PhotoCamera
       title={TITLE}
@@ -44,7 +50,7 @@ function WaybillCamera({ job }: { job: JobDetail }): ReactElement {
       warning={photos.length > WAYBILL_PHOTO_SOFT_CAP ? SOFT_CAP_WARNING : undefined}
       photos={photos}
       maxPhotoCount={MAX_WAYBILL_PHOTO_COUNT}
-      onCapture={(photoId) => waybillDrafts.addPhoto(job.id, photoId)}
+      onCapture={(photoId) => waybillDrafts.addPhoto(job, photoId)}
       onDelete={(photoId) => void waybillDrafts.removePhoto(job.id, photoId)}
       onSave={saveWaybill}
       onClose={goBack}

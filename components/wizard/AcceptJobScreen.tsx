@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useUpToDateJob } from '../../hooks/useDriverJobs';
 import { useJob, useMarkJobViewed } from '../../hooks/useJobs';
-import { useJobWithQueue } from '../../hooks/useQueue';
 import { QueryScreen } from '../ui/QueryScreen';
 import { AcceptWizard } from './AcceptWizard';
 
 export function AcceptJobScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useJob(id);
-  const job = useJobWithQueue(query.data, query.dataUpdatedAt);
+  const job = useUpToDateJob(query);
   useMarkJobViewed(job);
 
   return (

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useCompanyTimeZone } from '../../hooks/useCompany';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCreatePreset, usePresets } from '../../hooks/usePresets';
+import { useQueuedAppearance } from '../../hooks/useQueuedAppearance';
 import type { JobDetail } from '../../services/api/generated';
 import { MAX_NAME_LENGTH } from '../../services/api/generated/rules';
 import { formatJobUnits } from '../../utils/jobLabels';
@@ -41,6 +42,7 @@ export function ConfirmStep({
 }: ConfirmStepProps): ReactElement {
   const timeZone = useCompanyTimeZone();
   const isOnline = useIsOnline();
+  const queuedMessage = useQueuedAppearance().label;
   const { data: presets = [] } = usePresets();
   const { mutateAsync: createPreset } = useCreatePreset();
   const [isPresetRequested, setIsPresetRequested] = useState(false);
@@ -65,9 +67,7 @@ export function ConfirmStep({
     }
     showSuccessToast(
       `#${job.ticketNumber} accepted`,
-      outcome === 'queued'
-        ? 'Saved on this phone. Dispatch gets it when you have signal.'
-        : undefined,
+      outcome === 'queued' ? queuedMessage : undefined,
     );
     if (shouldSavePreset) {
       createPreset({ name: presetName.trim() || defaultPresetName, truckId, trailerId }).catch(() =>

@@ -1,5 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { describeAsset } from '../../utils/assetLabels';
 import {
   getUnitAvailability,
@@ -54,22 +56,21 @@ export function UnitStep({
   const choices = listUnitChoices(units, kind, initiallySelectedId);
   const selectableUnits = choices.filter((unit) => getUnitAvailability(unit).isSelectable);
   const selectedUnit = selectableUnits.find(({ id }) => id === selectedId);
+  const isSearching = searchText !== '';
+
+  function selectUnit(unitId: string): void {
+    Keyboard.dismiss();
+    onSelect(unitId);
+  }
 
   const header = (
     <>
-      {children}
+      {!isSearching && children}
       {choices.length > 0 && (
         <SectionHeading
           title={HEADINGS[kind]}
           detail={`${selectableUnits.length} available`}
-          isFirst={!children}
-        />
-      )}
-      {choices.length >= MIN_SEARCHABLE_UNIT_COUNT && (
-        <SearchInput
-          label="Search by unit number"
-          value={searchText}
-          onChangeText={setSearchText}
+          isFirst={isSearching || !children}
         />
       )}
     </>
@@ -84,6 +85,15 @@ export function UnitStep({
 
   return (
     <>
+      {choices.length >= MIN_SEARCHABLE_UNIT_COUNT && (
+        <View style={styles.search}>
+          <SearchInput
+            label="Search by unit number"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      )}
       <PagedList
         query={query}
         items={choices.filter((unit) => matchesUnitNumber(unit, searchText))}
@@ -95,10 +105,11 @@ export function UnitStep({
             title={unit.unitNumber}
             subtitle={describeAsset(unit)}
             isSelected={unit === selectedUnit}
-            onPress={() => onSelect(unit.id)}
+            onPress={() => selectUnit(unit.id)}
           />
         )}
         header={header}
+        scrollResetKey={searchText}
         emptyView={
           choices.length > 0 ? <NoResultsView message="Check the unit number." /> : noUnitsView
         }
@@ -113,3 +124,7 @@ export function UnitStep({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

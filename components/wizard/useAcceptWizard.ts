@@ -7,6 +7,7 @@ import { useAcceptJob } from '../../hooks/useDriverJobs';
 import { ApiError } from '../../services/api/apiError';
 import type { JobDetail } from '../../services/api/generated';
 import { getErrorMessage } from '../../services/api/getErrorMessage';
+import type { AcceptOutcome } from '../../services/queue/createQueue';
 import { getOversizeNotice, type OversizeNotice } from '../../utils/jobPermits';
 import type { PartialDimensions } from '../../utils/oversize';
 import { estimateRig } from '../../utils/rigEstimate';
@@ -57,7 +58,7 @@ export interface AcceptWizardState {
   startMeasuring: () => void;
   finishMeasuring: () => void;
   /** Resolves to null when the job was not accepted; `error` then says why. */
-  acceptJob: (rig: Rig) => Promise<'sent' | 'queued' | null>;
+  acceptJob: (rig: Rig) => Promise<AcceptOutcome | null>;
 }
 
 const ACKNOWLEDGEMENT_ERROR = 'Read the oversize warning and check its box to go on.';
@@ -120,7 +121,7 @@ export function useAcceptWizard(job: JobDetail, units: readonly DriverUnit[]): A
     }
   }
 
-  async function acceptJob(acceptedRig: Rig): Promise<'sent' | 'queued' | null> {
+  async function acceptJob(acceptedRig: Rig): Promise<AcceptOutcome | null> {
     if (needsAcknowledgement) {
       setError(ACKNOWLEDGEMENT_ERROR);
       return null;

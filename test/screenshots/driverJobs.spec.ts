@@ -1,6 +1,8 @@
 import { acceptJob, submitWaybill, callApi } from '../e2e/support/api';
 import { setAirplaneMode, signInAs, updateDeviceSettings } from '../e2e/support/deviceControls';
 import { expect, test } from '../e2e/support/fixtures';
+import { createJobInProgress } from '../e2e/support/jobsInProgress';
+import { captureAndSignWaybill, takePhotos } from '../e2e/support/waybills';
 import { captureLoadingAndError, captureScreen, captureVariants } from './support/capture';
 import { createLongNameCompany } from './support/longNames';
 import { SAMPLE_ACCOUNTS } from './support/sampleAccounts';
@@ -33,14 +35,35 @@ test('a new driver', async ({ company, openPhone }) => {
   await captureScreen(phone, 'driver/preset-new-invalid');
 });
 
-test('jobs that fail to load', async ({ company, openPhone }) => {
+test('jobs and presets that fail to load', async ({ company, openPhone }) => {
   const phone = await openPhone();
-  // Signing in opens the Jobs tab, which would otherwise save the list.
-  await phone.route(/\/jobs\?/, (route) => route.abort());
+  // Signing in would otherwise save both lists.
+  await phone.route(/\/(jobs|presets)\?/, (route) => route.abort());
   await signInAs(phone, company.driver);
   await expect(phone.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(phone, 'driver/jobs-unreachable');
   await captureLoadingAndError(phone, 'driver/jobs', { appPath: '/jobs', apiPath: '/jobs' });
+  await captureLoadingAndError(phone, 'driver/presets', {
+    appPath: '/presets',
+    apiPath: '/presets',
+  });
+});
+
+test('work that has not reached the office', async ({ company, openPhone }) => {
+  const cancelledJob = await createJobInProgress(company, 'T-410');
+  await createJobInProgress(company, 'T-305');
+  const phone = await openPhone(company.driver, `/jobs/${cancelledJob.id}/waybill`);
+  await updateDeviceSettings(phone, { notificationPermission: 'denied' });
+  await takePhotos(phone, 2);
+  await phone.getByRole('button', { name: 'Close camera' }).click();
+  await callApi(company.office, 'POST', `/jobs/${cancelledJob.id}/cancel`);
+  await expect(phone.getByText('2 photos for #1001 not sent')).toBeVisible();
+  await setAirplaneMode(phone, true);
+  await captureVariants(phone, 'driver/jobs-unsent-photos');
+
+  await phone.getByRole('button', { name: 'Capture waybill' }).click();
+  await captureAndSignWaybill(phone);
+  await captureScreen(phone, 'driver/jobs-signed-offline');
 });
 
 test('a job with long names', async ({ openPhone }) => {

@@ -1,7 +1,8 @@
 import { callApi, createFloat, createJob, createTruck } from '../e2e/support/api';
+import { setAirplaneMode } from '../e2e/support/deviceControls';
 import { expect, test } from '../e2e/support/fixtures';
 import { acknowledgeOversize, chooseRig, pressContinue } from '../e2e/support/wizard';
-import { captureScreen, captureVariants } from './support/capture';
+import { captureLoadingAndError, captureScreen, captureVariants } from './support/capture';
 import { createLongNameCompany } from './support/longNames';
 import { SAMPLE_ACCOUNTS } from './support/sampleAccounts';
 
@@ -47,6 +48,30 @@ test('measuring and confirming', async ({ company, openPhone }) => {
   await expect(phone.getByText('Covered by the TX permit')).toBeVisible();
   await phone.getByRole('switch', { name: 'Save as preset' }).click();
   await captureScreen(phone, 'wizard/confirm-covered');
+});
+
+test('searching a large fleet with no signal', async ({ company, openPhone }) => {
+  for (let index = 0; index < 12; index++) {
+    await createTruck(company.office, { unitNumber: `T-${400 + index}` });
+  }
+  const job = await createJob(company.office, { driverId: company.driver.id });
+  const phone = await openPhone(company.driver, `/jobs/${job.id}/accept`);
+  await expect(phone.getByText('12 available')).toBeVisible();
+  await setAirplaneMode(phone, true);
+  await captureScreen(phone, 'wizard/truck-search-offline');
+
+  await phone.getByLabel('Search by unit number').fill('W-9');
+  await captureScreen(phone, 'wizard/truck-no-results');
+});
+
+test('a job that fails to load', async ({ company, openPhone }) => {
+  const phone = await openPhone(company.driver);
+  const apiPath = `/jobs/${crypto.randomUUID()}`;
+  await captureLoadingAndError(phone, 'wizard/job', { appPath: `${apiPath}/accept`, apiPath });
+
+  await phone.getByRole('button', { name: 'Retry' }).click();
+  await expect(phone.getByText('No longer available')).toBeVisible();
+  await captureScreen(phone, 'wizard/job-unavailable');
 });
 
 test('an empty fleet and a cancelled job', async ({ company, openPhone }) => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { SafetyReportResponse } from '../../../services/api/generated';
 import { createTestApp } from '../../support/createTestApp';
@@ -6,13 +6,10 @@ import { buildErrorResponse, buildPage } from '../../support/fakeApi';
 import { buildJobSummary } from '../../support/jobs';
 import { renderApp, renderTestApp } from '../../support/renderApp';
 import { buildSafetyReport, NEAR_MISS_ANSWERS } from '../../support/safetyReports';
+import { pressButton } from '../../support/screenActions';
 
 const HOUR_MS = 3_600_000;
 const NEAR_MISS_FORM_PATH = '/safety-reports/new?category=near_miss';
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function chooseAnswer(question: string, answer: string) {
   await fireEvent.press(within(await screen.findByLabelText(question)).getByLabelText(answer));
@@ -72,7 +69,7 @@ describe('the report form', () => {
 
     await pressButton('Submit report');
 
-    await screen.findByText('Report saved');
+    await screen.findByText('Report filed');
     expect(services.queue.getItems()).toMatchObject([
       { payload: { answers: NEAR_MISS_ANSWERS, jobId: 'job-1' } },
     ]);
@@ -91,7 +88,17 @@ describe('the report form', () => {
     await screen.findByText(/The report wasn’t saved/);
     await pressButton('Submit report');
 
-    expect(await screen.findByText('Report saved')).toBeOnTheScreen();
+    expect(await screen.findByText('Report filed')).toBeOnTheScreen();
+  });
+
+  test('deletes a photo only after a confirmation', async () => {
+    const { safetyDrafts } = (await renderApp({ path: NEAR_MISS_FORM_PATH })).stores;
+    await act(() => safetyDrafts.addCapturedPhoto('near_miss', 'photo-1'));
+
+    await pressButton('Remove photo 1');
+    expect(safetyDrafts.find('near_miss')?.photos).toHaveLength(1);
+    await pressButton('Delete');
+    expect(safetyDrafts.find('near_miss')?.photos).toEqual([]);
   });
 
   test('discards the draft only after a confirmation', async () => {

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeCamera } from '../../../dev/standIns/fakeCamera';
-import type { TestAppOptions } from '../../support/createTestApp';
-import { buildErrorResponse } from '../../support/fakeApi';
+import { ACCESS_TOKEN_LIFETIME_SECONDS } from '../../support/accounts';
+import type { TestApp, TestAppOptions } from '../../support/createTestApp';
+import { buildErrorResponse, buildPage } from '../../support/fakeApi';
+import { createFakeSocketServer } from '../../support/fakeSocketServer';
 import { buildJobDetail } from '../../support/jobs';
 import {
   createQueueTestApp,
@@ -21,12 +23,19 @@ const JOB = buildJobDetail({ status: 'in_progress', allowedActions: ['sign'], ra
 /** An offline driver whose phone has saved a job in progress. */
 async function createOfflineApp(options: TestAppOptions = {}) {
   const app = await createQueueTestApp({
-    handlers: { 'GET /jobs': { items: [JOB], nextCursor: null }, 'GET /jobs/job-1': JOB },
+    handlers: { 'GET /jobs': buildPage([JOB]), 'GET /jobs/job-1': JOB },
     ...options,
   });
   await jest.advanceTimersByTimeAsync(5_000);
   await setOnline(app, false);
   return app;
+}
+
+async function reconnectAfterReassignment(app: TestApp) {
+  app.api.handlers['GET /jobs'] = buildPage([]);
+  app.api.handlers['GET /jobs/job-1'] = buildErrorResponse(404, 'not_found');
+  await act(() => setOnline(app, true));
+  await act(() => app.services.queryClient.invalidateQueries({ queryKey: ['jobs'] }));
 }
 
 async function pressButton(name: string) {
@@ -43,6 +52,16 @@ describe('the waybill camera', () => {
 
     expect(await screen.findByText('#1001 · 2 waybill photos saved')).toBeOnTheScreen();
     expect(getUnsentItems(app)).toMatchObject([{ kind: 'waybill' }]);
+  });
+
+  it('leads to the signature when the office takes the job away meanwhile', async () => {
+    const app = await renderTestApp(await createOfflineApp(), '/jobs/job-1/waybill');
+    await pressButton('Take photo');
+    await reconnectAfterReassignment(app);
+
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('Signature pad')).toBeOnTheScreen();
   });
 
   it('deletes a photo with its file', async () => {
@@ -68,7 +87,7 @@ describe('the waybill camera', () => {
 
   it('warns past 20 photos and carries on', async () => {
     const app = await createOfflineApp();
-    (await storePhotos(app, 20)).forEach(({ id }) => app.stores.waybillDrafts.addPhoto(JOB.id, id));
+    (await storePhotos(app, 20)).forEach(({ id }) => app.stores.waybillDrafts.addPhoto(JOB, id));
     await renderTestApp(app, '/jobs/job-1/waybill');
 
     await pressButton('Take photo');
@@ -93,6 +112,35 @@ describe('the waybill camera', () => {
     await pressButton('Open Settings');
 
     expect(app.device.systemApps.wasSettingsOpened()).toBe(true);
+  });
+});
+
+describe('the unsaved photos of a job that was reassigned', () => {
+  async function renderJobsTab() {
+    const app = await createOfflineApp();
+    const [photo] = await storePhotos(app, 1);
+    app.stores.waybillDrafts.addPhoto(JOB, photo!.id);
+    await renderTestApp(app, '/jobs');
+    await reconnectAfterReassignment(app);
+    return app;
+  }
+
+  it('can be shared from the Jobs tab', async () => {
+    const { device } = await renderJobsTab();
+
+    await pressButton('Share photos');
+    await pressButton('Share photo 1');
+
+    expect(device.sharing.sharedFileNames).toEqual(device.files.listNames());
+  });
+
+  it('can be deleted with their files', async () => {
+    const { device } = await renderJobsTab();
+
+    await pressButton('Delete');
+    await pressButton('Delete photos');
+
+    expect(device.files.listNames()).toEqual([]);
   });
 });
 
@@ -134,9 +182,8 @@ describe('the signature', () => {
 
   it('stays on screen when the office takes the job away meanwhile', async () => {
     const { app } = await renderWithDrawnSignature();
-    app.api.handlers['GET /jobs/job-1'] = buildErrorResponse(404, 'not_found');
 
-    await act(() => setOnline(app, true));
+    await reconnectAfterReassignment(app);
 
     expect(screen.getByText('Type the signer’s name')).toBeOnTheScreen();
   });
@@ -179,9 +226,21 @@ describe('Job detail', () => {
     expect(getUnsentItems(app)).toEqual([]);
   });
 
+  it('replaces the token of its photos before it expires', async () => {
+    const app = await createOfflineApp({ openSocket: createFakeSocketServer().openSocket });
+    await enqueueWaybill(app);
+    app.api.handlers['POST /waybills'] = buildErrorResponse(409, 'job_cancelled');
+    await setOnline(app, true);
+    await renderTestApp(app, '/jobs/job-1');
+
+    await act(() => jest.advanceTimersByTimeAsync((ACCESS_TOKEN_LIFETIME_SECONDS - 1) * 1000));
+
+    expect(app.api.getRequests('POST /auth/refresh')).toHaveLength(1);
+  });
+
   it('offers to finish photos that were never saved', async () => {
     const app = await createOfflineApp();
-    app.stores.waybillDrafts.addPhoto(JOB.id, 'photo-1');
+    app.stores.waybillDrafts.addPhoto(JOB, 'photo-1');
     const { getPathname } = await renderTestApp(app, '/jobs/job-1');
 
     await fireEvent.press(await screen.findByText('Finish the waybill'));

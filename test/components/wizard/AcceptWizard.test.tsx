@@ -1,6 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../components/wizard/StepButtons';
+import { buildCompany } from '../../support/accounts';
 import { buildAssetPage, buildFloat, buildPreset, buildTruck } from '../../support/assets';
 import { buildErrorResponse, buildPage, type FakeHandler } from '../../support/fakeApi';
 import { buildJobDetail } from '../../support/jobs';
@@ -16,6 +18,11 @@ const job = buildJobDetail({
 
 async function pressChoice(role: 'radio' | 'checkbox', name: string | RegExp) {
   await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function pressStepButton(name: string) {
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
+  await pressButton(name);
 }
 
 async function openWizard(handlers: Record<string, FakeHandler> = {}) {
@@ -37,9 +44,9 @@ async function openWizard(handlers: Record<string, FakeHandler> = {}) {
 async function openMeasurements(handlers?: Record<string, FakeHandler>) {
   const app = await openWizard(handlers);
   await pressChoice('radio', /T-410/);
-  await pressButton('Continue');
+  await pressStepButton('Continue');
   await pressChoice('radio', /F-22/);
-  await pressButton('Continue');
+  await pressStepButton('Continue');
   return app;
 }
 
@@ -47,8 +54,8 @@ it('sends the estimate with the driver’s correction', async () => {
   const { api } = await openMeasurements();
 
   await fireEvent.changeText(screen.getByLabelText('Height'), '13’9”');
-  await pressButton('Continue');
-  await pressButton('Confirm and go');
+  await pressStepButton('Continue');
+  await pressStepButton('Confirm and go');
 
   await waitFor(() => expect(api.getRequests(ACCEPT_ROUTE)).toHaveLength(1));
   expect(api.getRequests(ACCEPT_ROUTE)[0]?.body).toEqual({
@@ -62,6 +69,15 @@ it('sends the estimate with the driver’s correction', async () => {
     measuredAxles: 6,
     oversizeAcknowledged: false,
   });
+});
+
+it('does not accept the job on the second tap of a double tap on Continue', async () => {
+  const { api } = await openMeasurements();
+
+  await pressStepButton('Continue');
+  await userEvent.press(await screen.findByRole('button', { name: 'Confirm and go' }));
+
+  expect(api.getRequests(ACCEPT_ROUTE)).toEqual([]);
 });
 
 it('applies a preset’s trailer in the next step', async () => {
@@ -84,9 +100,9 @@ it('estimates again for another rig and keeps only the corrected value', async (
   await openMeasurements();
   await fireEvent.changeText(screen.getByLabelText('Width'), '8-2');
 
-  await pressButton('Back');
+  await pressStepButton('Back');
   await pressChoice('radio', /No trailer/);
-  await pressButton('Continue');
+  await pressStepButton('Continue');
 
   expect(screen.getByLabelText('Width')).toHaveDisplayValue('8-2');
   expect(screen.getByLabelText('Length')).toHaveDisplayValue('30′ 0″');
@@ -96,7 +112,7 @@ it('stays on the measurements until the oversize warning is acknowledged', async
   await openMeasurements();
   await fireEvent.changeText(screen.getByLabelText('Width'), '10');
 
-  await pressButton('Continue');
+  await pressStepButton('Continue');
 
   expect(await screen.findByText(/check its box to go on/)).toBeOnTheScreen();
   expect(screen.getByText('Verify measurements')).toBeOnTheScreen();
@@ -116,20 +132,35 @@ it('shows the warning when the server knows of an oversize flag that the phone d
   const { api } = await openMeasurements({
     [ACCEPT_ROUTE]: buildErrorResponse(409, 'oversize_not_acknowledged'),
   });
-  await pressButton('Continue');
+  await pressStepButton('Continue');
   api.handlers['GET /jobs/job-1'] = { ...job, isFlaggedOversize: true };
 
-  await pressButton('Confirm and go');
+  await pressStepButton('Confirm and go');
+
+  expect(await screen.findByText('Oversize with no TX permit')).toBeOnTheScreen();
+});
+
+it('warns about a blanket permit that has expired since the job was saved', async () => {
+  const lastDate = '2020-06-30';
+  const blanketPermits = buildCompany().blanketPermits.map((blanket) => ({
+    ...blanket,
+    isEnabled: true,
+    expiresOn: lastDate,
+  }));
+
+  await openMeasurements({
+    'GET /jobs/job-1': { ...job, loadWidthFt: 10, tripDate: lastDate, blanketPermits },
+  });
 
   expect(await screen.findByText('Oversize with no TX permit')).toBeOnTheScreen();
 });
 
 it('saves the rig as a preset named after its units', async () => {
   const { api } = await openMeasurements({ 'POST /presets': buildPreset() });
-  await pressButton('Continue');
+  await pressStepButton('Continue');
 
   await fireEvent.press(await screen.findByText('Save as preset'));
-  await pressButton('Confirm and go');
+  await pressStepButton('Confirm and go');
 
   await waitFor(() => expect(api.getRequests('POST /presets')).toHaveLength(1));
   expect(api.getRequests('POST /presets')[0]?.body).toEqual({
@@ -146,9 +177,9 @@ it('does not accept with a trailer that went out of service after it was chosen'
     buildFloat({ isOutOfService: true }),
   ]);
   await act(() => services.queryClient.invalidateQueries({ queryKey: ['assets'] }));
-  await pressButton('Continue');
+  await pressStepButton('Continue');
 
-  await pressButton('Confirm and go');
+  await pressStepButton('Confirm and go');
 
   expect(
     await screen.findByText('F-22 is no longer available. Choose another trailer.'),
