@@ -164,3 +164,11 @@ async def test_job_that_is_assigned_back_starts_at_the_original_tap(
     response = await send_queued_accept(company, assigned_job, truck, "2027-01-12T16:00:00Z")
 
     assert response.json()["acceptedAt"] == "2027-01-12T16:00:00Z"
+
+
+async def test_job_that_its_driver_has_accepted_meanwhile_is_returned_unchanged(company, truck):
+    job = await create_accepted_job(company)
+
+    response = await send_queued_accept(company, job, truck)
+
+    assert response.json() == job

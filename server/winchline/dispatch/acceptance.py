@@ -139,9 +139,12 @@ async def accept_job(
     if is_repeat and job.driver_id == driver.id:
         return
     check_driver_has_job(job, driver)
+    is_queued = request.queued_at is not None
+    # The driver has accepted again since. A refusal would hold back the waybill queued after it.
+    if is_queued and job.accepted_at is not None:
+        return
     check_job_action(job, JobAction.ACCEPT)
 
-    is_queued = request.queued_at is not None
     accepted_at = await _compute_accepted_at(session, job, request.queued_at, now)
     assets = await lock_truck_and_trailer(session, driver, request.truck_id, request.trailer_id)
     asset_problems = await _take_assets(

@@ -1,6 +1,6 @@
 """Why a job needs the office's attention. A finished job never does."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from enum import StrEnum
 
 from sqlalchemy import and_, exists, or_, select
@@ -9,7 +9,7 @@ from winchline.accounts.models import User
 from winchline.accounts.queries import IS_ACTIVE_DRIVER
 from winchline.jobs.models import Job
 from winchline.jobs.rules import JobStatus, PermitStatus
-from winchline.jobs.viewers import NOW, UnboundMember, bind_time
+from winchline.jobs.viewers import NOW, UnboundMember
 from winchline.permits.coverage import Coverage
 from winchline.permits.queries import JOB_PERMITS
 
@@ -62,8 +62,3 @@ PERMIT_CONDITIONS = {
 NEEDS_ATTENTION = or_(
     *JOB_CONDITIONS.values(), exists().where(or_(*PERMIT_CONDITIONS.values())).correlate(Job)
 )
-
-
-def bind_attention_time(now: datetime) -> dict[str, object]:
-    """Return the parameters of a statement that uses JOB_CONDITIONS."""
-    return bind_time(now)

@@ -8,16 +8,11 @@ from sqlalchemy import Select, and_, func, null, select
 from winchline.accounts.dependencies import Member
 from winchline.accounts.models import User
 from winchline.assets.models import Asset
-from winchline.dispatch.attention import (
-    JOB_CONDITIONS,
-    PERMIT_CONDITIONS,
-    AttentionReason,
-    bind_attention_time,
-)
+from winchline.dispatch.attention import JOB_CONDITIONS, PERMIT_CONDITIONS, AttentionReason
 from winchline.jobs.models import Job
 from winchline.jobs.queries import select_visible_jobs
 from winchline.jobs.transitions import get_allowed_actions
-from winchline.jobs.viewers import UnboundMember, bind_member
+from winchline.jobs.viewers import UnboundMember, bind_member, bind_time
 from winchline.permits.queries import JOB_PERMITS
 from winchline.waybills.models import Waybill
 
@@ -75,7 +70,7 @@ def select_job_cards(user: UnboundMember) -> Select[*tuple[Any, ...]]:
 
 
 def bind_card_parameters(user: Member, now: datetime) -> dict[str, object]:
-    return bind_member(user) | bind_attention_time(now)
+    return bind_member(user) | bind_time(now)
 
 
 def _group_states_by_reason(permits: list[dict[str, Any]]) -> dict[AttentionReason, list[str]]:

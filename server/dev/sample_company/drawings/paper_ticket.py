@@ -35,7 +35,7 @@ BOXES = (
     ("RECEIVED IN GOOD ORDER BY", 100, 620, 8),
 )
 
-# Caption, paper colour and tilt in degrees of each sheet of the three-part form.
+# Caption, paper color and tilt in degrees of each sheet of the three-part form.
 COPIES = (
     ("WHITE - OFFICE", "#FBF8EE", 2.5),
     ("CANARY - CUSTOMER", "#F8EEB4", -2.0),
