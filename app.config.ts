@@ -7,6 +7,7 @@ const BRAND_COLOR = '#0D3150';
 const CAMERA_PURPOSE =
   'Winchline uses the camera to photograph waybills and anything you put in a safety report.';
 const PHOTOS_PURPOSE = 'Winchline adds the photos you choose to a safety report.';
+const SAVE_PHOTO_PURPOSE = 'Winchline saves a waybill or safety photo when you choose Save Image.';
 const FACE_ID_PURPOSE = 'Winchline uses Face ID so you can unlock it without typing your password.';
 const LOCATION_PURPOSE =
   'Winchline tags your hazard alerts and safety photos with your position, and shares it with dispatch only while you have a job in progress.';
@@ -47,6 +48,8 @@ export default function createAppConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: appId,
       buildNumber,
+      // The share sheet's Save Image action needs this text.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: SAVE_PHOTO_PURPOSE },
       config: { usesNonExemptEncryption: false },
     },
     android: {
@@ -65,6 +68,8 @@ export default function createAppConfig(): ExpoConfig {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.ACCESS_WIFI_STATE',
+        'com.google.android.c2dm.permission.RECEIVE',
       ],
     },
     extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },

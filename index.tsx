@@ -37,6 +37,6 @@ defineTask<{ locations: LocationObject[] }>(TRACKING_TASK_NAME, async ({ data, e
 });
 void registerTaskAsync(SYNC_TASK_NAME, { minimumInterval: SYNC_INTERVAL_MINUTES });
 
-// The root layout hides the splash screen once the fonts and the session have loaded.
+// `StartupGate` hides the splash screen once the fonts and the session have loaded.
 void preventAutoHideAsync();
 registerRootComponent(() => <AppRoot services={services} />);

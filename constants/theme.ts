@@ -12,7 +12,7 @@ export interface StatusAppearance {
   icon: IconName;
 }
 
-export interface ToneColors {
+interface ToneColors {
   fill: string;
   border: string;
   text: string;
@@ -136,5 +136,8 @@ export const typography = {
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
   tabLabel: { fontFamily: fontFamilies.semiBold, fontSize: 11, lineHeight: 14 },
 } as const satisfies Record<string, TextStyle>;
+
+/** Text grows to 200%, as WCAG asks. The largest iOS setting is 357%, which leaves no room to scroll. */
+export const MAX_FONT_SCALE = 2;
 
 export type TextVariant = keyof typeof typography;

@@ -1,6 +1,5 @@
 /** The dev entry: the app in a browser, on stand-ins for the phone and against the real server. */
 import '@expo/metro-runtime';
-import './phone.css';
 
 import { registerRootComponent } from 'expo';
 

@@ -35,8 +35,13 @@ export function useAccessRedirect(): void {
       return;
     }
     const hasAccessChanged = previousAccessLevel.current !== accessLevel;
+    // An admin can open every office screen, so a half-typed form stays open.
+    const isPromotedToAdmin = previousAccessLevel.current === 'office' && accessLevel === 'admin';
     previousAccessLevel.current = accessLevel;
 
+    if (hasAccessChanged && accessLevel === 'signedOut') {
+      useEntryFlowStore.setState({ pendingPath: null });
+    }
     if (!isRole(accessLevel)) {
       if (!canOpenRoute(accessLevel, routeGroup)) {
         if (!isEntryRoute(routeGroup) && !hasAccessChanged && pathname !== '/') {
@@ -44,7 +49,7 @@ export function useAccessRedirect(): void {
         }
         resetStack(HOME_PATHS[accessLevel]);
       }
-    } else if (hasAccessChanged || isEntryRoute(routeGroup)) {
+    } else if ((hasAccessChanged && !isPromotedToAdmin) || isEntryRoute(routeGroup)) {
       resetStack(HOME_PATHS[accessLevel]);
       openPendingPath();
     }

@@ -12,6 +12,7 @@ import {
 } from './positionSharing/createPositionSharing';
 import { createQueryClient } from './queries/createQueryClient';
 import { persistQueryCache } from './queries/persistQueryCache';
+import { clearImagesOnSignOut } from './session/clearImagesOnSignOut';
 import { createBiometricLock, type BiometricLock } from './session/createBiometricLock';
 import { createSession, type Session } from './session/createSession';
 import { createSync, type SyncServices } from './sync/createSync';
@@ -42,6 +43,7 @@ export function createAppServices({ device, apiUrl }: AppDependencies): AppServi
   const syncServices = createSync({ apiUrl, device, queryClient, session, waitForSavedQueries });
   removePdfsOnUserChange(device.files, session);
   removeExportsOnSignOut(device.files, session);
+  clearImagesOnSignOut(device.imageCache, session);
 
   return {
     ...syncServices,

@@ -40,7 +40,7 @@ const SCENES = {
   allSent: UploadedScene,
 };
 
-export type EmptyDrawingName = keyof typeof SCENES;
+type EmptyDrawingName = keyof typeof SCENES;
 
 interface EmptyDrawingProps {
   name: EmptyDrawingName;

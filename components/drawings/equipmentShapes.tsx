@@ -11,7 +11,7 @@ export const COUPLING_X = 90;
 const WHEEL_RADIUS = 10;
 const AXLE_SPACING = 22;
 
-export interface EquipmentColors {
+interface EquipmentColors {
   body: string;
   tire: string;
   /** The surface behind the drawing, which shows through windows and wheel wells. */

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { typography, type ColorName, type TextVariant, type Tone } from '../../constants/theme';
+import {
+  MAX_FONT_SCALE,
+  typography,
+  type ColorName,
+  type TextVariant,
+  type Tone,
+} from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 
 interface AppTextProps extends TextProps {
@@ -26,6 +32,7 @@ export function AppText({
   const { colors, tones } = useAppTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

@@ -1,4 +1,5 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
@@ -10,6 +11,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
+import { useSheetFocus } from './sheetFocus';
 
 const ENTERING_ANIMATION = FadeInDown.duration(200);
 
@@ -32,15 +34,18 @@ interface BottomSheetProps extends SheetProps {
  * that is presented while another modal is closing, and one sheet often leads to the next.
  */
 export function BottomSheet({ isVisible, ...contentProps }: BottomSheetProps): ReactElement {
+  // A tapped notification can open another screen while the sheet is visible.
+  const isOpen = useIsFocused() && isVisible;
+  const titleRef = useSheetFocus(isOpen);
   return (
     <Portal>
       <Modal
-        visible={isVisible}
+        visible={isOpen}
         onDismiss={contentProps.onClose}
         overlayAccessibilityLabel="Hide sheet"
         style={styles.modal}
       >
-        <SheetContent {...contentProps} />
+        <SheetContent {...contentProps} titleRef={titleRef} />
       </Modal>
     </Portal>
   );
@@ -53,7 +58,8 @@ function SheetContent({
   onClose,
   footer,
   children,
-}: Omit<BottomSheetProps, 'isVisible'>): ReactElement {
+  titleRef,
+}: Omit<BottomSheetProps, 'isVisible'> & { titleRef: Ref<View> }): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
@@ -85,9 +91,11 @@ function SheetContent({
       ]}
     >
       <View style={styles.header}>
-        <AppText role="heading" variant="section" numberOfLines={3} style={styles.title}>
-          {title}
-        </AppText>
+        <View ref={titleRef} accessible role="heading" style={styles.title}>
+          <AppText variant="section" numberOfLines={3}>
+            {title}
+          </AppText>
+        </View>
         <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
       </View>
       <ScrollView

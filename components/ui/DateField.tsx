@@ -2,15 +2,16 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
 import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
 
-import type { LabelledFieldProps } from './FieldFrame';
+import type { LabeledFieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
 
 registerTranslation('en', en);
 
 /** Every date is a calendar date in `yyyy-MM-dd` form, with no time zone. */
-interface DateFieldProps extends LabelledFieldProps {
+interface DateFieldProps extends LabeledFieldProps {
   value: string | null | undefined;
   onChange: (value: string) => void;
   minDate?: string;
@@ -48,20 +49,23 @@ export function DateField({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <DatePickerModal
-          visible
-          locale="en"
-          mode="single"
-          label={fieldProps.label}
-          saveLabel="Done"
-          date={date}
-          validRange={{
-            startDate: parseOptionalDate(minDate),
-            endDate: parseOptionalDate(maxDate),
-          }}
-          onConfirm={confirmDate}
-          onDismiss={() => setIsOpen(false)}
-        />
+        // The picker covers the offline banner, so it needs the top inset that screens under it lack.
+        <Portal>
+          <DatePickerModal
+            visible
+            locale="en"
+            mode="single"
+            label={fieldProps.label}
+            saveLabel="Done"
+            date={date}
+            validRange={{
+              startDate: parseOptionalDate(minDate),
+              endDate: parseOptionalDate(maxDate),
+            }}
+            onConfirm={confirmDate}
+            onDismiss={() => setIsOpen(false)}
+          />
+        </Portal>
       )}
     </>
   );

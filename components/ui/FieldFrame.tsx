@@ -6,7 +6,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 
-export interface LabelledFieldProps extends FieldMessageProps {
+export interface LabeledFieldProps extends FieldMessageProps {
   label: string;
 }
 
@@ -15,7 +15,7 @@ export function FieldFrame({
   label,
   children,
   ...messages
-}: LabelledFieldProps & { children: ReactNode }): ReactElement {
+}: LabeledFieldProps & { children: ReactNode }): ReactElement {
   const { colors, tones } = useAppTheme();
   const hasError = Boolean(messages.error);
   return (

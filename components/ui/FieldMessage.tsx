@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldMessageProps {
   error?: string;
@@ -12,15 +13,10 @@ export interface FieldMessageProps {
 
 /** Shows the most severe of a field's messages under it. */
 export function FieldMessage({ error, warning, hint }: FieldMessageProps): ReactElement | null {
+  useAnnouncement(error);
   if (error) {
     return (
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="secondary"
-        tone="danger"
-        style={styles.message}
-      >
+      <AppText role="alert" variant="secondary" tone="danger" style={styles.message}>
         {error}
       </AppText>
     );

@@ -5,6 +5,7 @@ import { radii, spacing, type IconName, type Tone } from '../../constants/theme'
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   success: 'checkmark-circle',
@@ -31,12 +32,14 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { fill, border } = useAppTheme().tones[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: fill, borderColor: border }]}>
       <View
         accessible
-        role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
+        role={isAlert ? 'alert' : 'status'}
+        aria-live={isAlert ? 'off' : 'polite'}
         style={styles.row}
       >
         <AppIcon name={icon} tone={tone} />

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { FieldFrame, type LabelledFieldProps } from './FieldFrame';
+import { FieldFrame, type LabeledFieldProps } from './FieldFrame';
 import { IconButton } from './IconButton';
 
-interface NumberStepperProps extends LabelledFieldProps {
+interface NumberStepperProps extends LabeledFieldProps {
   value: number;
   onChange: (value: number) => void;
   min: number;

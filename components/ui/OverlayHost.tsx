@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { floatingShadow, radii, sizes, spacing, type Tone } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
 import { Notice } from './Notice';
+import { useIsSheetOpen } from './sheetFocus';
 import { lastToastRequest } from './toast';
 
 const TOAST_DURATIONS_MS = { success: 2500, error: 5000 };
@@ -26,6 +27,30 @@ const toastConfig: ToastConfig = {
   success: (data) => renderToast('success', data),
   error: (data) => renderToast('danger', data),
 };
+
+/** Keeps a screen reader inside an open sheet. Paper's modal flag covers only its own portal. */
+function SheetBackground({ children }: { children: ReactNode }): ReactElement {
+  const isSheetOpen = useIsSheetOpen();
+  const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
+  const isHidden = isSheetOpen && isScreenReaderEnabled;
+
+  useEffect(() => {
+    if (isSheetOpen) {
+      void AccessibilityInfo.isScreenReaderEnabled().then(setIsScreenReaderEnabled);
+    }
+  }, [isSheetOpen]);
+
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={isHidden}
+      importantForAccessibility={isHidden ? 'no-hide-descendants' : 'auto'}
+      style={styles.background}
+    >
+      {children}
+    </View>
+  );
+}
 
 /** Draws sheets above `children`, and toasts above both. Sheets see only the providers above it. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
@@ -53,7 +78,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 
   return (
     <>
-      <Portal.Host>{children}</Portal.Host>
+      <Portal.Host>
+        <SheetBackground>{children}</SheetBackground>
+      </Portal.Host>
       <View style={styles.toastLayer}>
         <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />
       </View>
@@ -62,6 +89,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 }
 
 const styles = StyleSheet.create({
+  background: { flex: 1 },
   // The side margins leave the header's back button and last action uncovered.
   toastLayer: {
     ...StyleSheet.absoluteFill,

@@ -75,7 +75,7 @@ export function PagedList<Item>({
         }
         ListFooterComponent={
           query.isFetchingNextPage ? (
-            <ActivityIndicator aria-label="Loading more" color={colors.primaryText} />
+            <ActivityIndicator accessibilityLabel="Loading more" color={colors.primaryText} />
           ) : null
         }
         onEndReached={requestNextPage}

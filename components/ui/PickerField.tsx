@@ -4,10 +4,10 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { spacing, type IconName } from '../../constants/theme';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
-import { FieldFrame, type LabelledFieldProps } from './FieldFrame';
+import { FieldFrame, type LabeledFieldProps } from './FieldFrame';
 import { PressableArea } from './PressableArea';
 
-interface PickerFieldProps extends LabelledFieldProps {
+interface PickerFieldProps extends LabeledFieldProps {
   valueText: string | undefined;
   placeholder?: string;
   icon: IconName;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { radii, spacing, typography } from '../../constants/theme';
+import { MAX_FONT_SCALE, radii, spacing, typography } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 
@@ -24,7 +24,8 @@ export function RouteStops({
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const color = isOnBrand ? 'onBrand' : 'text';
-  const markerOffset = (typography.bodyMedium.lineHeight * fontScale - MARKER_SIZE) / 2;
+  const markerOffset =
+    (typography.bodyMedium.lineHeight * Math.min(fontScale, MAX_FONT_SCALE) - MARKER_SIZE) / 2;
   const markerStyle = [styles.marker, { marginTop: markerOffset, borderColor: colors[color] }];
   const textProps = { variant: 'bodyMedium', color, numberOfLines } as const;
 

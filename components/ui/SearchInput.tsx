@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { radii, sizes, spacing, typography } from '../../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppIcon } from './AppIcon';
 import { IconButton } from './IconButton';
@@ -21,7 +21,7 @@ export function SearchInput({
   placeholder = label,
   ...inputProps
 }: SearchInputProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, isDark } = useAppTheme();
   return (
     <View style={[styles.frame, { backgroundColor: colors.card, borderColor: colors.outline }]}>
       <AppIcon name="search-outline" color="muted" />
@@ -31,6 +31,8 @@ export function SearchInput({
         aria-label={label}
         placeholder={placeholder}
         placeholderTextColor={colors.muted}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         cursorColor={colors.primaryText}
         maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import type { LabelledFieldProps } from './FieldFrame';
+import type { LabeledFieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
 import { SelectSheet, type SelectOption } from './SelectSheet';
 
-interface SelectFieldProps<Value> extends LabelledFieldProps {
+interface SelectFieldProps<Value> extends LabeledFieldProps {
   options: readonly SelectOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: NoInfer<Value>) => void;

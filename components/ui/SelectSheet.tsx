@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { matchesSearch } from '../../utils/text';
 import { AppText } from './AppText';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 import { ListRow } from './ListRow';
@@ -49,8 +50,7 @@ function OptionList<Value>({
   onSelect,
 }: Pick<SelectSheetProps<Value>, 'options' | 'value' | 'onSelect'>): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const searchTerm = searchText.trim().toLowerCase();
-  const matches = options.filter((option) => option.label.toLowerCase().includes(searchTerm));
+  const matches = options.filter((option) => matchesSearch(option.label, searchText));
   const hiddenCount = matches.length - MAX_VISIBLE_OPTION_COUNT;
 
   return (

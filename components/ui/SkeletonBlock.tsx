@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { DimensionValue } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { radii } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -24,6 +24,7 @@ export function SkeletonBlock({
   radius = radii.input,
 }: SkeletonBlockProps): ReactElement {
   const { colors } = useAppTheme();
+  const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
       style={{
@@ -31,7 +32,7 @@ export function SkeletonBlock({
         height,
         borderRadius: radius,
         backgroundColor: colors.border,
-        ...PULSE_ANIMATION,
+        ...(!isMotionReduced && PULSE_ANIMATION),
       }}
     />
   );

@@ -40,7 +40,8 @@ export function SwitchRow({
         ) : null}
       </Pressable>
       <Switch
-        aria-label={label}
+        // Unlike `View`, the native switch does not translate `aria-label`.
+        accessibilityLabel={label}
         value={isOn}
         disabled={isDisabled}
         hitSlop={spacing.md}

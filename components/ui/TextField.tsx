@@ -2,7 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { radii, sizes, type IconName } from '../../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, type IconName } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 
@@ -33,7 +33,7 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, tones } = useAppTheme();
+  const { colors, isDark, tones } = useAppTheme();
   const [isRevealed, setIsRevealed] = useState(false);
 
   const revealButton = (
@@ -55,6 +55,8 @@ export function TextField({
         aria-label={label}
         error={Boolean(error)}
         placeholderTextColor={colors.muted}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...(warning && {
           outlineColor: tones.warning.border,
           activeOutlineColor: tones.warning.text,

@@ -6,13 +6,13 @@ import { TimePicker } from 'react-native-paper-dates';
 
 import { ActionButton } from './ActionButton';
 import { BottomSheet } from './BottomSheet';
-import type { LabelledFieldProps } from './FieldFrame';
+import type { LabeledFieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
 
 /** A date with no daylight saving transition, on which every time of day exists. */
 const REFERENCE_DATE = '2000-01-01';
 
-interface TimeFieldProps extends LabelledFieldProps {
+interface TimeFieldProps extends LabeledFieldProps {
   /** A time of day in 24-hour `HH:mm` form, with no time zone. */
   value: string;
   onChange: (value: string) => void;

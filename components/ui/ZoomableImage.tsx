@@ -83,6 +83,8 @@ export function ZoomableImage({ source, label, onSwipe }: ZoomableImageProps): R
             accessible
             accessibilityLabel={label}
             contentFit="contain"
+            // By default a phone decodes the image at the size of the view, which blurs when zoomed.
+            allowDownscaling={false}
             onLoad={() => setStatus('loaded')}
             onError={() => setStatus('failed')}
             style={StyleSheet.absoluteFill}

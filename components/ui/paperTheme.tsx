@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { fontFamilies, type AppTheme, type IconName } from '../../constants/theme';
 
@@ -33,7 +33,9 @@ export const paperSettings = { icon: renderPaperIcon };
 /** Sets every Material color role, so that none of Paper's defaults can appear. */
 export function createPaperTheme({ isDark, colors, tones }: AppTheme): MD3Theme {
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    // Paper's Babel plugin has no path for `MD3DarkTheme`, so importing it bundles every component.
+    ...DefaultTheme,
+    dark: isDark,
     // The weight is part of the family name; Android ignores a custom family with another weight.
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0 },

@@ -1,5 +1,3 @@
-import './simulator.css';
-
 import { useRef, useState, type ReactElement } from 'react';
 
 import sampleCompany from '../accounts.json';

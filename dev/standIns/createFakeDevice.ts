@@ -44,6 +44,7 @@ export function createFakeDevice(overrides: Partial<FakeDevice> = {}): FakeDevic
     clipboard: createFakeClipboard(),
     files,
     haptics: createFakeHaptics(),
+    imageCache: { async clear() {} },
     location: createFakeLocation(),
     map: createFakeMap(),
     network: createFakeNetwork(),

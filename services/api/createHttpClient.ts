@@ -5,6 +5,13 @@ import { parseResponse } from './parseResponse';
 import type { ApiClient, ApiRequest } from './sendRequest';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const MAX_SEND_BUFFER_BYTES = 1024 * 1024;
+const MIN_UPLOAD_BYTES_PER_MS = 8;
+
+/** A phone reports bytes as uploaded once they are in its send buffer, which can hold a photo. */
+function getSendBufferDelayMs(uploadedBytes: number): number {
+  return Math.min(uploadedBytes, MAX_SEND_BUFFER_BYTES) / MIN_UPLOAD_BYTES_PER_MS;
+}
 
 function isFileTransfer(request: ApiRequest): boolean {
   return request.data instanceof FormData || request.responseType === 'arraybuffer';
@@ -29,14 +36,14 @@ export function createHttpClient(apiUrl: string, adapter: AxiosAdapter): ApiClie
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-    const restartTimer = (): void => {
+    const restartTimer = (extraDelayMs: number): void => {
       clearTimeout(timer);
-      timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+      timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS + extraDelayMs);
     };
     const progressListeners: ApiRequest = {
-      onDownloadProgress: restartTimer,
+      onDownloadProgress: () => restartTimer(0),
       onUploadProgress: (event) => {
-        restartTimer();
+        restartTimer(getSendBufferDelayMs(event.loaded));
         request.onUploadProgress?.(event);
       },
     };

@@ -2,6 +2,7 @@ import type { AppStateMonitor } from './appState';
 import type { Biometrics } from './biometrics';
 import type { Camera } from './camera';
 import type { FileStorage } from './fileStorage';
+import type { ImageCache } from './imageCache';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LocationProvider } from './location';
 import type { MapProvider } from './map';
@@ -21,6 +22,7 @@ export interface DeviceServices {
   clipboard: Clipboard;
   files: FileStorage;
   haptics: Haptics;
+  imageCache: ImageCache;
   location: LocationProvider;
   map: MapProvider;
   network: Network;

@@ -1,10 +1,11 @@
-export const PHOTO_MAX_EDGE_PX = 2000;
+const PHOTO_MAX_EDGE_PX = 2000;
 export const PHOTO_JPEG_QUALITY = 0.7;
 
 export interface PhotoProcessor {
   /**
    * Re-encodes a captured or picked image as a JPEG of at most `PHOTO_MAX_EDGE_PX` on its long edge
-   * and puts it in the `FileStorage` as `name`. Concurrent calls run one at a time.
+   * and puts it in the `FileStorage` as `name`. The temporary file at `sourceUri` is removed.
+   * Concurrent calls run one at a time.
    */
   storeAsJpeg(sourceUri: string, name: string): Promise<void>;
 }

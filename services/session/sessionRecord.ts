@@ -1,6 +1,7 @@
 import { jwtDecode } from 'jwt-decode';
 
 import type { RoutingClaims } from '../../utils/access';
+import { createSerialRunner } from '../../utils/serialRunner';
 import type { SessionResponse } from '../api/generated';
 import type { SecureStore } from '../device/secureStore';
 
@@ -28,7 +29,7 @@ export interface SessionRecordStore {
 }
 
 export function createSessionRecordStore(secureStore: SecureStore): SessionRecordStore {
-  let lastWrite = Promise.resolve();
+  const runSerially = createSerialRunner();
 
   return {
     async read() {
@@ -37,14 +38,11 @@ export function createSessionRecordStore(secureStore: SecureStore): SessionRecor
     },
     // Writes run in order, so that a slow refresh cannot overwrite a later sign-out.
     write(record) {
-      lastWrite = lastWrite
-        .then(() =>
-          record === null
-            ? secureStore.remove(STORAGE_KEY)
-            : secureStore.setString(STORAGE_KEY, JSON.stringify(record)),
-        )
-        .catch((error) => console.warn('The session was not written to the secure store', error));
-      return lastWrite;
+      return runSerially(() =>
+        record === null
+          ? secureStore.remove(STORAGE_KEY)
+          : secureStore.setString(STORAGE_KEY, JSON.stringify(record)),
+      ).catch((error) => console.warn('The session was not written to the secure store', error));
     },
   };
 }

@@ -3,6 +3,7 @@ import { createNativeAppState } from './nativeAppState';
 import { nativeBiometrics } from './nativeBiometrics';
 import { nativeCamera } from './nativeCamera';
 import { createNativeFileStorage } from './nativeFileStorage';
+import { nativeImageCache } from './nativeImageCache';
 import { createNativeLocation, type NativeLocation } from './nativeLocation';
 import { createNativeMap } from './nativeMap';
 import { createNativeNetwork, type NativeNetwork } from './nativeNetwork';
@@ -30,6 +31,7 @@ export function createNativeDevice(apiUrl: string): NativeDevice {
     clipboard: nativeClipboard,
     files,
     haptics: nativeHaptics,
+    imageCache: nativeImageCache,
     location: createNativeLocation(),
     map: createNativeMap(),
     network: createNativeNetwork(apiUrl, appState),

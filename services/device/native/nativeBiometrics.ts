@@ -1,4 +1,5 @@
 import * as LocalAuthentication from 'expo-local-authentication';
+import { AppState } from 'react-native';
 
 import type { AuthenticationResult, Biometrics } from '../biometrics';
 
@@ -15,9 +16,24 @@ const RESULTS_BY_ERROR: Partial<
   passcode_not_set: 'unavailable',
 };
 
+/** iOS also renders the app when it launches it for a background task, and refuses a prompt then. */
+async function waitForForeground(): Promise<void> {
+  if (AppState.currentState === 'background') {
+    await new Promise<void>((resolve) => {
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') {
+          subscription.remove();
+          resolve();
+        }
+      });
+    });
+  }
+}
+
 async function showPrompt(
   options: LocalAuthentication.LocalAuthenticationOptions,
 ): Promise<AuthenticationResult> {
+  await waitForForeground();
   const result = await LocalAuthentication.authenticateAsync(options);
   return result.success ? 'success' : (RESULTS_BY_ERROR[result.error] ?? 'failed');
 }

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';
 
 import type { MapRegion } from '../../../utils/coordinates';
@@ -46,7 +46,8 @@ function NativeMapView({ region, markers, isDark }: MapViewProps): ReactElement 
           accessibilityLabel={accessibilityLabel}
           onPress={onPress}
         >
-          {content}
+          {/* A marker takes its first native child's size, and layout-only views are flattened. */}
+          <View collapsable={false}>{content}</View>
         </Marker>
       ))}
     </MapView>

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import {
   ImageManipulator,
   SaveFormat,
@@ -35,11 +36,22 @@ async function encodeJpeg(sourceUri: string): Promise<string> {
   }
 }
 
+function removeOriginal(sourceUri: string): void {
+  try {
+    new File(sourceUri).delete();
+  } catch {
+    // The photo is stored, and the system purges temporary files when space runs low.
+  }
+}
+
 export function createNativePhotoProcessor(files: FileStorage): PhotoProcessor {
   // A decoded 12 MP photo takes 48 MB, so several at once can exhaust memory.
   const runSerially = createSerialRunner();
   return {
     storeAsJpeg: (sourceUri, name) =>
-      runSerially(async () => files.moveFrom(await encodeJpeg(sourceUri), name)),
+      runSerially(async () => {
+        await files.moveFrom(await encodeJpeg(sourceUri), name);
+        removeOriginal(sourceUri);
+      }),
   };
 }

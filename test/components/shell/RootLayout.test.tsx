@@ -1,13 +1,22 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import type { UserRole } from '../../../services/api/generated';
 import { buildSession, buildUser } from '../../support/accounts';
-import { createTestApp, restartTestApp } from '../../support/createTestApp';
+import { createTestApp, restartTestApp, type TestApp } from '../../support/createTestApp';
 import { renderApp, renderTestApp } from '../../support/renderApp';
 import { fillFields, pressButton } from '../../support/screenActions';
 
 async function signIn() {
   await fillFields({ Email: 'marco@example.com', Password: 'correct horse' });
   await pressButton('Sign in');
+}
+
+async function changeRole({ api, services }: TestApp, role: UserRole) {
+  const user = buildUser({ role });
+  api.handlers['GET /me'] = user;
+  api.handlers['POST /auth/refresh'] = buildSession(user);
+  await act(services.session.reloadUser);
 }
 
 test.each([
@@ -80,15 +89,53 @@ test('the next sign-in does not reopen the screen that was open at sign-out', as
 });
 
 test('a role change opens the new role’s home screen', async () => {
-  const { api, services } = await renderApp({ path: '/profile' });
+  const app = await renderApp({ path: '/profile' });
   await screen.findByRole('heading', { name: 'Profile' });
-  const promotedUser = buildUser({ role: 'office' });
-  api.handlers['GET /me'] = promotedUser;
-  api.handlers['POST /auth/refresh'] = buildSession(promotedUser);
 
-  await act(services.session.reloadUser);
+  await changeRole(app, 'office');
 
   expect(await screen.findByRole('heading', { name: 'Board' })).toBeOnTheScreen();
+});
+
+test('a promotion from office to admin keeps the open screen', async () => {
+  const app = await renderApp({ path: '/profile/edit', user: { role: 'office' } });
+  await screen.findByRole('heading', { name: 'Edit profile' });
+
+  await changeRole(app, 'admin');
+
+  expect(app.getPathname()).toBe('/profile/edit');
+});
+
+test('a link that arrived while locked does not open after a sign-out', async () => {
+  const app = await createTestApp();
+  app.services.biometricLock.setPreference('user-1', 'enabled');
+  const { services, getPathname } = await renderTestApp(restartTestApp(app), '/profile/edit');
+  await screen.findByText('Welcome back');
+  await act(services.session.signOut);
+
+  await signIn();
+
+  await screen.findByRole('tab', { name: 'Jobs' });
+  expect(getPathname()).toBe('/jobs');
+});
+
+test('a screen that fails to render offers a retry', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+
+  await renderApp({ path: '/profile', user: { name: undefined } });
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
+test('a sheet does not cover a screen that a link opens', async () => {
+  await renderApp({ path: '/profile' });
+  await pressButton(/Sign out$/);
+  await screen.findByText('Sign out?');
+
+  await act(() => router.navigate('/queue'));
+
+  await waitFor(() => expect(screen.queryByText('Sign out?')).toBeNull());
 });
 
 test('an unreadable secure store offers a retry instead of the sign-in form', async () => {

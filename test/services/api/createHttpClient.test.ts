@@ -36,7 +36,8 @@ async function startStalledRequest(request: ApiRequest) {
   await jest.advanceTimersByTimeAsync(0);
   return {
     onError,
-    reportProgress: () => sentConfig?.onUploadProgress?.({} as AxiosProgressEvent),
+    reportProgress: (loaded = 0) =>
+      sentConfig?.onUploadProgress?.({ loaded } as AxiosProgressEvent),
   };
 }
 
@@ -114,6 +115,15 @@ test('an upload that keeps making progress does not time out', async () => {
     await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS - 1);
     reportProgress();
   }
+
+  expect(onError).not.toHaveBeenCalled();
+});
+
+test('a 600 kB photo in the send buffer has time to leave at 10 kB/s', async () => {
+  const { onError, reportProgress } = await startStalledRequest({ data: new FormData() });
+  reportProgress(600_000);
+
+  await jest.advanceTimersByTimeAsync(60_000);
 
   expect(onError).not.toHaveBeenCalled();
 });

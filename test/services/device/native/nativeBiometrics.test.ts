@@ -1,4 +1,5 @@
 import * as LocalAuthentication from 'expo-local-authentication';
+import { AppState } from 'react-native';
 
 import { nativeBiometrics } from '../../../../services/device/native/nativeBiometrics';
 
@@ -38,4 +39,17 @@ test.each([
   library.authenticateAsync.mockResolvedValue({ success: false, error });
 
   expect(await nativeBiometrics.authenticate('Unlock')).toBe(expectedResult);
+});
+
+test('a prompt requested in the background is shown once the app is opened', async () => {
+  library.authenticateAsync.mockClear().mockResolvedValue({ success: true });
+  AppState.currentState = 'background';
+
+  const result = nativeBiometrics.authenticate('Unlock');
+  await new Promise(process.nextTick);
+  expect(library.authenticateAsync).not.toHaveBeenCalled();
+
+  AppState.currentState = 'active';
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+  expect(await result).toBe('success');
 });

@@ -8,6 +8,11 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
+const mockDeleteFile = jest.fn();
+jest.mock('expo-file-system', () => ({
+  File: jest.fn((uri) => ({ delete: () => mockDeleteFile(uri) })),
+}));
+
 function mockNextImage(size = { width: 4000, height: 3000 }) {
   const image = {
     ...size,
@@ -51,6 +56,15 @@ test('a photo is encoded as a compressed JPEG', async () => {
   await storePhotos('a.jpg');
 
   expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
+});
+
+test('the full-size original of a stored photo is removed', async () => {
+  mockDeleteFile.mockClear();
+  mockNextImage();
+
+  await storePhotos('a.jpg');
+
+  expect(mockDeleteFile.mock.calls).toEqual([['file:///source.heic']]);
 });
 
 test('a photo is released before the next one is decoded', async () => {

@@ -16,6 +16,20 @@ body > div[style*='safe-area-inset-top'] {
   padding-bottom: var(--inset-bottom) !important;
 }
 
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
 * {
   scrollbar-width: none;
 }
