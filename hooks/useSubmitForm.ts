@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
   useForm,
@@ -9,6 +8,7 @@ import {
 } from 'react-hook-form';
 import type { AnyObjectSchema, ObjectSchema } from 'yup';
 
+import { createYupResolver } from '../utils/createYupResolver';
 import { applyFieldErrors } from './applyFieldErrors';
 
 interface SubmitFormOptions<Values extends FieldValues, Result> {
@@ -43,7 +43,7 @@ export function useSubmitForm<Values extends FieldValues, Result>({
   onSuccess,
 }: SubmitFormOptions<Values, Result>): SubmitForm<Values> {
   const form = useForm<Values>({
-    resolver: yupResolver(schema as AnyObjectSchema),
+    resolver: createYupResolver(schema as AnyObjectSchema),
     defaultValues,
   });
   const { errors, isDirty, isSubmitting } = form.formState;

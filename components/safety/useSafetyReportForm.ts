@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 
 import { useJobInProgress } from '../../hooks/useJobInProgress';
@@ -6,6 +5,7 @@ import { useSafetyDraft } from '../../hooks/useSafetyDraft';
 import { useStores } from '../../hooks/useStores';
 import type { SafetyCategory } from '../../services/api/generated';
 import type { QueuedJob } from '../../services/queue/queueItem';
+import { createYupResolver } from '../../utils/createYupResolver';
 import {
   buildDefaultAnswers,
   createAnswersSchema,
@@ -37,7 +37,7 @@ export function useSafetyReportForm(
   const linkedJob = draft?.job === undefined ? currentJob : draft.job;
 
   const form = useForm<SafetyAnswers>({
-    resolver: yupResolver(createAnswersSchema(category)),
+    resolver: createYupResolver(createAnswersSchema(category)),
     defaultValues: { ...buildDefaultAnswers(category, new Date()), ...draft?.answers },
   });
   const { errors, isSubmitted, isSubmitting, isSubmitSuccessful } = form.formState;

@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 
 import { MAX_TEXT_LENGTH } from '../../services/api/generated/rules';
+import { createYupResolver } from '../../utils/createYupResolver';
 import { ChipScroller } from './ChipScroller';
 import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
 import { FormTextField } from './FormTextField';
@@ -30,7 +30,7 @@ export function ReasonSheet({
   ...sheetProps
 }: ReasonSheetProps): ReactElement {
   const { control, handleSubmit, setValue } = useForm({
-    resolver: yupResolver(reasonSchema),
+    resolver: createYupResolver(reasonSchema),
     defaultValues: { reason: '' },
   });
 

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
@@ -8,6 +7,7 @@ import { ApiError } from '../../services/api/apiError';
 import type { JobDetail } from '../../services/api/generated';
 import { getErrorMessage } from '../../services/api/getErrorMessage';
 import type { AcceptOutcome } from '../../services/queue/createQueue';
+import { createYupResolver } from '../../utils/createYupResolver';
 import { getOversizeNotice, type OversizeNotice } from '../../utils/jobPermits';
 import type { PartialDimensions } from '../../utils/oversize';
 import { estimateRig } from '../../utils/rigEstimate';
@@ -85,7 +85,10 @@ export function useAcceptWizard(job: JobDetail, units: readonly DriverUnit[]): A
   const [selection, setSelection] = useState<UnitSelection>({});
   // The text is kept in place of a flag, so that a changed warning must be acknowledged again.
   const [acknowledgedText, setAcknowledgedText] = useState<string | null>(null);
-  const form = useForm({ resolver: yupResolver(rigFormSchema), defaultValues: BLANK_RIG_VALUES });
+  const form = useForm({
+    resolver: createYupResolver(rigFormSchema),
+    defaultValues: BLANK_RIG_VALUES,
+  });
   const values = { ...BLANK_RIG_VALUES, ...useWatch({ control: form.control }) };
   const hasCorrections = Object.keys(form.formState.dirtyFields).length > 0;
 
