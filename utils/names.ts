@@ -23,7 +23,7 @@ export function formatShortName(fullName: string): string {
 }
 
 /** "Marisol Vega" becomes "MV". */
-export function getInitials(fullName: string): string {
+export function formatInitials(fullName: string): string {
   const { givenName, surname } = splitName(fullName);
   return getInitial(givenName) + getInitial(surname);
 }

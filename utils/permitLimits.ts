@@ -63,6 +63,6 @@ export function formatLimits({
   );
 }
 
-export function formatExpiry(expiresOn: string | null): string | null {
+export function formatPermitExpiry(expiresOn: string | null): string | null {
   return expiresOn && `Good through ${formatCalendarDate(expiresOn, 'MMM d, yyyy')}`;
 }

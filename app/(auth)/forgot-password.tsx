@@ -1,1 +1,1 @@
-export { ForgotPasswordScreen as default } from '../../components/auth/ForgotPasswordScreen';
+export { RequestResetCodeScreen as default } from '../../components/auth/RequestResetCodeScreen';

@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from '../../components/history/HistoryScreen';
+export { JobHistoryScreen as default } from '../../components/history/JobHistoryScreen';

@@ -2,12 +2,12 @@ import { useRouter } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { useAllAssets } from '../../hooks/useAssets';
-import { useDrivers } from '../../hooks/useDrivers';
+import { useFleetDrivers } from '../../hooks/useFleetDrivers';
 import { useAccessLevel } from '../../hooks/useSession';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { SectionHeading } from '../ui/SectionHeading';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 
 function StepRow({
   isDone,
@@ -17,7 +17,7 @@ function StepRow({
     <ListRow
       {...rowProps}
       subtitle={undefined}
-      trailing={<StatusBadge label="Done" tone="success" icon="checkmark-circle" />}
+      trailing={<StatusTag label="Done" tone="success" icon="checkmark-circle" />}
     />
   ) : (
     <ListRow {...rowProps} />
@@ -29,7 +29,7 @@ export function FirstSteps(): ReactElement {
   const router = useRouter();
   const isAdmin = useAccessLevel() === 'admin';
   const hasTruck = useAllAssets().data?.some((asset) => asset.type === 'truck');
-  const hasDriver = Boolean(useDrivers().data?.length);
+  const hasDriver = Boolean(useFleetDrivers().data?.length);
 
   return (
     <>

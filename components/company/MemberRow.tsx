@@ -8,7 +8,7 @@ import { joinDetails } from '../../utils/text';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 
 export function MemberRow({ member }: { member: UserResponse }): ReactElement {
   const isCurrentUser = useCurrentUser().id === member.id;
@@ -22,7 +22,7 @@ export function MemberRow({ member }: { member: UserResponse }): ReactElement {
           isCurrentUser && 'You',
         )}
         trailing={
-          member.status === 'inactive' ? <StatusBadge {...DEACTIVATED_APPEARANCE} /> : undefined
+          member.status === 'inactive' ? <StatusTag {...DEACTIVATED_APPEARANCE} /> : undefined
         }
         onPress={() => router.navigate(`/company/people/${member.id}`)}
       />

@@ -11,7 +11,7 @@ import { formatDateTime } from '../../utils/times';
 import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
 import { RouteStops } from '../ui/RouteStops';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 import { StepProgress } from '../ui/StepProgress';
 import { getNextDriverAction } from './driverActions';
 import { getQueueFlags, type DriverJob } from './driverJobRows';
@@ -53,7 +53,7 @@ export function FeaturedJobCard({ job }: { job: DriverJob }): ReactElement {
           <AppText variant="captionStrong" color="onBrandMuted">
             {joinDetails(isInProgress ? 'CURRENT JOB' : 'NEXT JOB', `#${job.ticketNumber}`)}
           </AppText>
-          {permitBadge && <StatusBadge {...permitBadge} />}
+          {permitBadge && <StatusTag {...permitBadge} />}
         </View>
         <AppText variant="headline" color="onBrand" numberOfLines={2}>
           {job.loadDesc}
@@ -72,7 +72,7 @@ export function FeaturedJobCard({ job }: { job: DriverJob }): ReactElement {
         />
       )}
       {getQueueFlags(job).map((flag) => (
-        <StatusBadge key={flag.label} {...flag} />
+        <StatusTag key={flag.label} {...flag} />
       ))}
     </Panel>
   );

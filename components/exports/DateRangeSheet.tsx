@@ -47,12 +47,14 @@ export function DateRangeSheet({
     >
       <DateField
         label="First day"
+        shouldShowYear
         value={range.from}
         error={rangeError}
         onChange={(from) => setEditedRange({ ...range, from })}
       />
       <DateField
         label="Last day"
+        shouldShowYear
         value={range.to}
         onChange={(to) => setEditedRange({ ...range, to })}
       />

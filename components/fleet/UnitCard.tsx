@@ -12,7 +12,7 @@ import { joinDetails } from '../../utils/text';
 import { UnitDrawing } from '../drawings/UnitDrawing';
 import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 
 interface UnitCardProps {
   asset: AssetResponse;
@@ -35,7 +35,7 @@ export function UnitCard({ asset, onPress }: UnitCardProps): ReactElement {
           <AppText variant="section" numberOfLines={2} style={styles.texts}>
             {asset.unitNumber}
           </AppText>
-          <StatusBadge {...status} />
+          <StatusTag {...status} />
         </View>
         <AppText variant="secondary" color="muted">
           {description}

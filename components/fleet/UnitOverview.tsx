@@ -18,7 +18,7 @@ import { LabelValueRow } from '../ui/LabelValueRow';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { Separator } from '../ui/Separator';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 import type { UnitChange } from './UnitChangeSheet';
 
 interface UnitOverviewProps {
@@ -33,7 +33,7 @@ export function UnitOverview({ asset, onRequestChange }: UnitOverviewProps): Rea
         <View style={styles.statusRow}>
           <UnitDrawing type={asset.type} width={112} />
           <View style={styles.statusTexts}>
-            <StatusBadge {...getAssetStatusAppearance(asset)} />
+            <StatusTag {...getAssetStatusAppearance(asset)} />
             <AppText variant="bodyMedium">{describeAssetActivity(asset)}</AppText>
           </View>
         </View>

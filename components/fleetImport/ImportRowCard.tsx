@@ -9,7 +9,7 @@ import { formatCount, joinDetails } from '../../utils/text';
 import { formatWeight } from '../../utils/weights';
 import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 import { IMPORT_ROW_APPEARANCES } from './importRowAppearances';
 
 export function ImportRowCard({ row }: { row: ImportRow }): ReactElement {
@@ -29,7 +29,7 @@ export function ImportRowCard({ row }: { row: ImportRow }): ReactElement {
             {row.unitNumber || 'No unit number'}
           </AppText>
         </View>
-        <StatusBadge {...appearance} />
+        <StatusTag {...appearance} />
       </View>
       {asset && (
         <View>

@@ -15,7 +15,7 @@ import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
 import { RouteStops } from '../ui/RouteStops';
 import { Separator } from '../ui/Separator';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 
 export function JobSummaryPanel({ job }: { job: JobDetail }): ReactElement {
   const isOfficeUser = useIsOfficeUser();
@@ -31,7 +31,7 @@ export function JobSummaryPanel({ job }: { job: JobDetail }): ReactElement {
           <AppText role="heading" variant="section" style={styles.title}>
             {job.loadDesc}
           </AppText>
-          <StatusBadge {...getJobStatusAppearance(job)} />
+          <StatusTag {...getJobStatusAppearance(job)} />
         </View>
         <AppText variant="secondary" color="muted">
           {joinDetails(formatDateTime(job.scheduledAt, timeZone), formatWeight(job.loadWeightLb))}

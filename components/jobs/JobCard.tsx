@@ -16,7 +16,7 @@ import { formatWeight } from '../../utils/weights';
 import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
 import { RouteStops } from '../ui/RouteStops';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 import { JobDriverRow } from './JobDriverRow';
 import { UnseenJobStrip } from './UnseenJobStrip';
 
@@ -59,7 +59,7 @@ export const JobCard = memo(function JobCard({
           <AppText variant="captionStrong" color="muted" style={styles.ticket}>
             {joinDetails(`#${job.ticketNumber}`, scheduledTime)}
           </AppText>
-          <StatusBadge {...status} />
+          <StatusTag {...status} />
         </View>
         <AppText variant="section" numberOfLines={2}>
           {job.loadDesc}

@@ -1,4 +1,4 @@
-import { useDrivers } from '../../hooks/useDrivers';
+import { useFleetDrivers } from '../../hooks/useFleetDrivers';
 import type { DriverResponse } from '../../services/api/generated';
 import { getErrorMessage } from '../../services/api/getErrorMessage';
 import { describeAssignedJobs } from '../../utils/driverLabels';
@@ -28,7 +28,7 @@ function describeWorkload(driver: DriverResponse): string {
 
 /** The active drivers as choices, those with the fewest jobs first. */
 export function useDriverOptions(): DriverOptions {
-  const { data: drivers, error } = useDrivers();
+  const { data: drivers, error } = useFleetDrivers();
   if (!drivers) {
     return {
       options: [],

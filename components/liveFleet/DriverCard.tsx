@@ -9,7 +9,7 @@ import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { Panel } from '../ui/Panel';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 import { getDriverAppearance } from './driverAppearance';
 
 interface DriverCardProps {
@@ -32,7 +32,7 @@ export function DriverCard({ driver, nowMs, onPress }: DriverCardProps): ReactEl
           <AppText variant="bodyStrong" numberOfLines={2} style={styles.texts}>
             {name}
           </AppText>
-          <StatusBadge {...getDriverAppearance(driver, nowMs)} />
+          <StatusTag {...getDriverAppearance(driver, nowMs)} />
         </View>
         {details.map((detail) => (
           <AppText key={detail} variant="secondary" color="muted" numberOfLines={1}>

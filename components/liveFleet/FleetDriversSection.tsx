@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useDrivers } from '../../hooks/useDrivers';
+import { useFleetDrivers } from '../../hooks/useFleetDrivers';
 import { useAccessLevel } from '../../hooks/useSession';
 import { matchesSearch } from '../../utils/text';
 import { EmptyDrawing } from '../drawings/EmptyDrawing';
@@ -15,7 +15,7 @@ import { DriverSheet } from './DriverSheet';
 const INVITE_ACTION = { label: 'Invite a driver', onPress: () => router.navigate('/company') };
 
 export function FleetDriversSection({ searchText }: { searchText: string }): ReactElement {
-  const query = useDrivers();
+  const query = useFleetDrivers();
   const isAdmin = useAccessLevel() === 'admin';
   const nowMs = useCurrentTime();
   const [selectedId, setSelectedId] = useState<string | null>(null);

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useDrivers } from '../../hooks/useDrivers';
+import { useFleetDrivers } from '../../hooks/useFleetDrivers';
 import { useActiveHazards } from '../../hooks/useHazards';
 import { useServices } from '../../hooks/useServices';
 import { HazardCard } from '../hazards/HazardCard';
@@ -54,7 +54,7 @@ function FleetPositionList({ drivers, hazards, nowMs, onSelect }: FleetViewProps
 export function FleetMapSection(): ReactElement {
   const FleetView = useServices().device.map.isAvailable ? FleetMap : FleetPositionList;
   const nowMs = useCurrentTime();
-  const driversQuery = useDrivers();
+  const driversQuery = useFleetDrivers();
   const { query: hazardsQuery, hazards } = useActiveHazards(nowMs);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 

@@ -107,6 +107,7 @@ function BlanketPermitForm({ blanket }: { blanket: BlanketPermitResponse }): Rea
         <LimitFields control={form.control} />
         <DateField
           label="Good through"
+          shouldShowYear
           placeholder="No expiry date"
           value={expiry.value}
           onChange={expiry.onChange}

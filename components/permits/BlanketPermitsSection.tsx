@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ROUTE_STATE_NAMES } from '../../constants/jobs';
 import { useUpdateCompany } from '../../hooks/useCompany';
 import type { BlanketPermitResponse, CompanyResponse } from '../../services/api/generated';
-import { formatExpiry, formatLimits } from '../../utils/permitLimits';
+import { formatPermitExpiry, formatLimits } from '../../utils/permitLimits';
 import { joinDetails } from '../../utils/text';
 import { convertToLocalDateTime } from '../../utils/timeZones';
 import { ListRow } from '../ui/ListRow';
@@ -39,7 +39,7 @@ function BlanketCard({
           description={
             isEnabled
               ? joinDetails(
-                  formatExpiry(expiresOn) ?? 'No expiry date',
+                  formatPermitExpiry(expiresOn) ?? 'No expiry date',
                   pdfKey === null && 'No PDF',
                 )
               : 'Each load needs its own permit'

@@ -15,7 +15,7 @@ import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { SectionHeading } from '../ui/SectionHeading';
 import { SelectSheet } from '../ui/SelectSheet';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 import { showErrorToast, showSuccessToast } from '../ui/toast';
 import { AwaitedPermitCard } from './AwaitedPermitCard';
 import { StateSquare } from './StateSquare';
@@ -74,7 +74,7 @@ export function JobPermitsSection({ job }: { job: JobDetail }): ReactElement | n
               permit.blanket ? 'Blanket' : 'Single trip',
               permit.pdfKey === null ? 'No PDF' : 'PDF',
             )}
-            trailing={<StatusBadge {...getPermitAppearance(permit)} />}
+            trailing={<StatusTag {...getPermitAppearance(permit)} />}
           />
         </Panel>
       ))}

@@ -17,7 +17,7 @@ import { joinDetails } from '../../utils/text';
 import { formatDateTime } from '../../utils/times';
 import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 import { StepProgress } from '../ui/StepProgress';
 import { StateSquare } from './StateSquare';
 
@@ -52,7 +52,7 @@ export function PermitCard({ permit }: { permit: PermitResponse }): ReactElement
             completedCount={countCompletedSteps(permit.status)}
           />
         </View>
-        <StatusBadge {...getPermitAppearance(permit)} />
+        <StatusTag {...getPermitAppearance(permit)} />
       </View>
     </Panel>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useBlanketPermit } from '../../hooks/useCompany';
 import type { PermitResponse } from '../../services/api/generated';
-import { formatExpiry, formatLimits } from '../../utils/permitLimits';
+import { formatPermitExpiry, formatLimits } from '../../utils/permitLimits';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
@@ -13,7 +13,7 @@ export function PrintedLimitsRow({ permit }: { permit: PermitResponse }): ReactE
   const canEdit = permit.allowedActions.includes('edit_dimensions');
   const limitsText = joinDetails(
     formatLimits(permit.blanket && blanket ? blanket : permit),
-    permit.blanket && formatExpiry(permit.blanketExpiresOn),
+    permit.blanket && formatPermitExpiry(permit.blanketExpiresOn),
   );
   if (!canEdit && limitsText === '') {
     return null;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { StatusAppearance } from '../../constants/theme';
 import type { QueueItem, QueueItemState } from '../../services/queue/queueItem';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 
 const STATE_APPEARANCES: Record<QueueItemState, StatusAppearance> = {
   queued: { label: 'Queued', tone: 'neutral', icon: 'time' },
@@ -13,5 +13,5 @@ const STATE_APPEARANCES: Record<QueueItemState, StatusAppearance> = {
 };
 
 export function QueueStateBadge({ item }: { item: Pick<QueueItem, 'state'> }): ReactElement {
-  return <StatusBadge {...STATE_APPEARANCES[item.state]} />;
+  return <StatusTag {...STATE_APPEARANCES[item.state]} />;
 }

@@ -6,7 +6,7 @@ import { SafetyCategory } from '../../services/api/generated';
 import { IconSquare } from '../ui/IconSquare';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 
 interface CategoryListProps {
   onSelect: (category: SafetyCategory) => void;
@@ -23,7 +23,7 @@ function CategoryRow({
       title={label}
       subtitle={draft ? 'Tap to finish it' : description}
       leading={<IconSquare icon={icon} tone={tone} />}
-      trailing={draft && <StatusBadge {...SAFETY_REPORT_APPEARANCES.draft} />}
+      trailing={draft && <StatusTag {...SAFETY_REPORT_APPEARANCES.draft} />}
       onPress={() => onSelect(category)}
     />
   );

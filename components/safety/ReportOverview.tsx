@@ -14,7 +14,7 @@ import { CallButton } from '../ui/CallButton';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 
 /** What happened, and the driver, job and unit that it happened to. */
 export function ReportOverview({ report }: { report: SafetyReportResponse }): ReactElement {
@@ -30,7 +30,7 @@ export function ReportOverview({ report }: { report: SafetyReportResponse }): Re
           <AppText variant="section" style={styles.title}>
             {formatReportTitle(report)}
           </AppText>
-          <StatusBadge {...getReportStatusAppearance(report, isOfficeUser)} />
+          <StatusTag {...getReportStatusAppearance(report, isOfficeUser)} />
         </View>
         <AppText selectable>{String(report.answers.description)}</AppText>
         {reviewedAt !== null && (

@@ -10,7 +10,7 @@ import {
   getReportStatusAppearance,
 } from '../../utils/safetyLabels';
 import { joinDetails } from '../../utils/text';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 import { ReportCard } from './ReportCard';
 
 export function SentReportCard({ report }: { report: SafetyReportSummary }): ReactElement {
@@ -24,7 +24,7 @@ export function SentReportCard({ report }: { report: SafetyReportSummary }): Rea
         !isOfficeUser && report.ticketNumber && `#${report.ticketNumber}`,
         formatPhotoCount(report.photos.length + report.missingPhotoIds.length),
       )}
-      badge={<StatusBadge {...getReportStatusAppearance(report, isOfficeUser)} />}
+      badge={<StatusTag {...getReportStatusAppearance(report, isOfficeUser)} />}
       flags={isOfficeUser ? getReportFlags(report) : []}
       onPress={() => router.navigate(`/safety-reports/${report.id}`)}
     />

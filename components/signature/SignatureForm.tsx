@@ -15,7 +15,7 @@ import { findSignatureProblems, type SignatureProblem, type Stroke } from '../..
 import { collapseWhitespace } from '../../utils/text';
 import { ActionBar } from '../ui/ActionBar';
 import { ActionButton } from '../ui/ActionButton';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusTag } from '../ui/StatusTag';
 import { TextField } from '../ui/TextField';
 import { showSuccessToast } from '../ui/toast';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
@@ -102,7 +102,7 @@ export function SignatureForm({ job, waybillClientId }: SignatureFormProps): Rea
           <SignaturePad strokes={strokes} onChange={setStrokes} onResize={setPadSize} />
           <View style={styles.statusRow}>
             <View aria-live="polite" style={styles.status}>
-              <StatusBadge {...getSignatureStatus(strokes, problems)} />
+              <StatusTag {...getSignatureStatus(strokes, problems)} />
             </View>
             <ActionButton
               variant="text"

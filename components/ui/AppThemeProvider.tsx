@@ -4,7 +4,7 @@ import { PaperProvider } from 'react-native-paper';
 
 import { darkTheme, lightTheme, type AppearancePreference } from '../../constants/theme';
 import { AppThemeContext } from '../../hooks/useAppTheme';
-import { createPaperTheme, paperSettings } from './paperTheme';
+import { buildPaperTheme, paperSettings } from './paperTheme';
 
 interface AppThemeProviderProps {
   appearance: AppearancePreference;
@@ -15,7 +15,7 @@ export function AppThemeProvider({ appearance, children }: AppThemeProviderProps
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
 
   return (
     <AppThemeContext value={theme}>

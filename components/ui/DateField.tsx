@@ -17,6 +17,8 @@ interface DateFieldProps extends LabeledFieldProps {
   minDate?: string;
   maxDate?: string;
   placeholder?: string;
+  /** By default a date in this year shows its weekday instead. */
+  shouldShowYear?: boolean;
 }
 
 function parseOptionalDate(value: string | null | undefined): Date | undefined {
@@ -28,6 +30,7 @@ export function DateField({
   onChange,
   minDate,
   maxDate,
+  shouldShowYear = false,
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -45,7 +48,9 @@ export function DateField({
       <PickerField
         {...fieldProps}
         icon="calendar-outline"
-        valueText={date && format(date, isThisYear(date) ? 'EEE, MMM d' : 'MMM d, yyyy')}
+        valueText={
+          date && format(date, isThisYear(date) && !shouldShowYear ? 'EEE, MMM d' : 'MMM d, yyyy')
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { getInitials } from '../../utils/names';
+import { formatInitials } from '../../utils/names';
 import { AppText } from './AppText';
 
 interface InitialsAvatarProps {
@@ -24,7 +24,7 @@ export function InitialsAvatar({ name, size = 40 }: InitialsAvatarProps): ReactE
         allowFontScaling={false}
         style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
       >
-        {getInitials(name)}
+        {formatInitials(name)}
       </AppText>
     </View>
   );

@@ -31,7 +31,7 @@ function renderPaperIcon({ name, size, color }: PaperIconProps): ReactElement {
 export const paperSettings = { icon: renderPaperIcon };
 
 /** Sets every Material color role, so that none of Paper's defaults can appear. */
-export function createPaperTheme({ isDark, colors, tones }: AppTheme): MD3Theme {
+export function buildPaperTheme({ isDark, colors, tones }: AppTheme): MD3Theme {
   return {
     // Paper's Babel plugin has no path for `MD3DarkTheme`, so importing it bundles every component.
     ...DefaultTheme,

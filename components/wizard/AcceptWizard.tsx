@@ -37,7 +37,7 @@ export function AcceptWizard({ job }: { job: JobDetail }): ReactElement {
   const isOpen = job.allowedActions.includes('accept') || wizard.isAccepting;
   const stepIndex = WIZARD_STEPS.indexOf(step);
   const previousStep = WIZARD_STEPS[stepIndex - 1];
-  const onBack = isOpen && previousStep ? () => wizard.goToStep(previousStep) : undefined;
+  const onBack = isOpen && previousStep ? () => wizard.openStep(previousStep) : undefined;
   useBackInterceptor(onBack);
   const { discardSheet } = useDiscardGuard(isOpen && !previousStep && wizard.hasCorrections, {
     title: 'Discard your measurements?',
@@ -50,7 +50,7 @@ export function AcceptWizard({ job }: { job: JobDetail }): ReactElement {
 
   function applyPreset({ truckId, trailerId }: PresetResponse): void {
     wizard.selectUnits({ truckId, trailerId });
-    wizard.goToStep('trailer');
+    wizard.openStep('trailer');
   }
 
   if (!isOpen) {
@@ -87,7 +87,7 @@ export function AcceptWizard({ job }: { job: JobDetail }): ReactElement {
           kind="truck"
           selectedId={wizard.selection.truckId}
           onSelect={(truckId) => wizard.selectUnits({ truckId })}
-          onContinue={() => wizard.goToStep('trailer')}
+          onContinue={() => wizard.openStep('trailer')}
         >
           {presets.length > 0 && units.length > 0 && (
             <PresetChoices presets={presets} units={units} onApply={applyPreset} />

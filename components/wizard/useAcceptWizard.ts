@@ -54,7 +54,7 @@ export interface AcceptWizardState {
   isAccepting: boolean;
   selectUnits: (changes: UnitSelection) => void;
   setIsAcknowledged: (isAcknowledged: boolean) => void;
-  goToStep: (step: WizardStep) => void;
+  openStep: (step: WizardStep) => void;
   startMeasuring: () => void;
   finishMeasuring: () => void;
   /** Resolves to null when the job was not accepted; `error` then says why. */
@@ -100,7 +100,7 @@ export function useAcceptWizard(job: JobDetail, units: readonly DriverUnit[]): A
   const needsAcknowledgement = warningText !== null && !isAcknowledged;
   const isAccepting = acceptMutation.isPending || acceptMutation.isSuccess;
 
-  function goToStep(nextStep: WizardStep): void {
+  function openStep(nextStep: WizardStep): void {
     if (!isAccepting) {
       setError(undefined);
       setStep(nextStep);
@@ -175,7 +175,7 @@ export function useAcceptWizard(job: JobDetail, units: readonly DriverUnit[]): A
     isAcknowledged,
     error,
     isAccepting,
-    goToStep,
+    openStep,
     acceptJob,
     selectUnits(changes) {
       setError(undefined);
@@ -187,10 +187,10 @@ export function useAcceptWizard(job: JobDetail, units: readonly DriverUnit[]): A
     },
     startMeasuring() {
       form.reset(rig?.estimate, { keepDirtyValues: hasCorrections });
-      goToStep('measurements');
+      openStep('measurements');
     },
     finishMeasuring: form.handleSubmit(() =>
-      needsAcknowledgement ? setError(ACKNOWLEDGEMENT_ERROR) : goToStep('confirm'),
+      needsAcknowledgement ? setError(ACKNOWLEDGEMENT_ERROR) : openStep('confirm'),
     ),
   };
 }

@@ -1,4 +1,4 @@
-import { formatShortName, getInitials } from '../../utils/names';
+import { formatShortName, formatInitials } from '../../utils/names';
 
 const CASES = [
   { fullName: 'Marisol Vega', shortName: 'M. Vega', initials: 'MV' },
@@ -13,5 +13,5 @@ it.each(CASES)('shortens $fullName to $shortName', ({ fullName, shortName }) => 
 });
 
 it.each(CASES)('gives $fullName the initials $initials', ({ fullName, initials }) => {
-  expect(getInitials(fullName)).toBe(initials);
+  expect(formatInitials(fullName)).toBe(initials);
 });

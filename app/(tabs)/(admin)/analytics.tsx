@@ -1,1 +1,1 @@
-export { AnalyticsScreen as default } from '../../../components/analytics/AnalyticsScreen';
+export { CompanyAnalyticsScreen as default } from '../../../components/analytics/CompanyAnalyticsScreen';

@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '../../../components/profile/ProfileScreen';
+export { UserProfileScreen as default } from '../../../components/profile/UserProfileScreen';

@@ -1,1 +1,1 @@
-export { JobDetailScreen as default } from '../../../../components/jobDetail/JobDetailScreen';
+export { JobScreen as default } from '../../../../components/jobDetail/JobScreen';

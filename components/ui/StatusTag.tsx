@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 
 const BORDER_ALPHA_HEX = '80';
 
-export function StatusBadge({ label, tone, icon }: StatusAppearance): ReactElement {
+export function StatusTag({ label, tone, icon }: StatusAppearance): ReactElement {
   const { fill, border } = useAppTheme().tones[tone];
   return (
     <View style={styles.container}>

@@ -25,7 +25,7 @@ const RANGE_OPTIONS: { label: string; value: number | 'custom' }[] = [
   { label: 'Custom', value: 'custom' },
 ];
 
-export function AnalyticsScreen(): ReactElement {
+export function CompanyAnalyticsScreen(): ReactElement {
   const [selection, setSelection] = useState<GetAnalyticsParams>({ days: 30 });
   const [isChoosingDates, setIsChoosingDates] = useState(false);
   const query = useAnalytics(selection);

@@ -18,7 +18,7 @@ import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { PhoneSettings } from './PhoneSettings';
 import { SignOutSheet } from './SignOutSheet';
 
-export function ProfileScreen(): ReactElement {
+export function UserProfileScreen(): ReactElement {
   const user = useCurrentUser();
   const userReload = useUserReload();
   const unsentCount = useUnsentItems().length;

@@ -16,7 +16,7 @@ import { EMAIL_FIELD_PROPS } from './accountFieldProps';
 
 const schema = object({ email: emailSchema });
 
-export function ForgotPasswordScreen(): ReactElement {
+export function RequestResetCodeScreen(): ReactElement {
   const params = useLocalSearchParams<{ email?: string }>();
   const form = useSubmitForm({
     schema,

@@ -17,7 +17,7 @@ function SessionEffects(): null {
   return null;
 }
 
-export function RootLayout(): ReactElement {
+export function RootStackLayout(): ReactElement {
   const { colors, isDark } = useAppTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -29,14 +29,7 @@ export function RootLayout(): ReactElement {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <OverlayHost>
         <OfflineBanner>
-          <Stack
-            screenLayout={renderGuardedRoute}
-            screenOptions={({ route }) => ({
-              headerShown: false,
-              // On iOS 26 the back swipe covers the whole screen and would take the pad's strokes.
-              gestureEnabled: !route.name.endsWith('/signature'),
-            })}
-          />
+          <Stack screenLayout={renderGuardedRoute} screenOptions={{ headerShown: false }} />
         </OfflineBanner>
         <SessionEffects />
         <NotificationTapHandler />

@@ -33,7 +33,7 @@ function buildFilters(status: JobStatus | null, search: string): ListJobsParams 
   return search ? { search } : { isFinished: true };
 }
 
-export function HistoryScreen(): ReactElement {
+export function JobHistoryScreen(): ReactElement {
   const isOfficeUser = useIsOfficeUser();
   const [status, setStatus] = useState<JobStatus | null>(null);
   const [searchText, setSearchText] = useState('');

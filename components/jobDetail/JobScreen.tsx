@@ -22,7 +22,7 @@ import { JobSummaryPanel } from './JobSummaryPanel';
 import { JobTimeline } from './JobTimeline';
 import { OfficeJobActions } from './OfficeJobActions';
 
-export function JobDetailScreen(): ReactElement {
+export function JobScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isOfficeUser = useIsOfficeUser();
   const [isMenuOpen, setIsMenuOpen] = useState(false);

@@ -4,7 +4,7 @@ import { listDrivers, type DriverResponse } from '../services/api/generated';
 import { fetchAllPages } from '../services/queries/paging';
 
 /** Every active driver, with their job in progress and latest position. */
-export function useDrivers(): UseQueryResult<DriverResponse[]> {
+export function useFleetDrivers(): UseQueryResult<DriverResponse[]> {
   return useQuery({
     queryKey: ['drivers'],
     queryFn: ({ signal }) => fetchAllPages((page) => listDrivers(page, { signal })),
