@@ -8,6 +8,7 @@ from contextlib import asynccontextmanager
 from celery import Celery
 from celery.schedules import crontab
 
+import winchline.metadata  # noqa: F401 - a flush needs every table that a foreign key names.
 from winchline.background import mail_delivery, purges, unseen_assignments
 from winchline.background.broker import configure_broker
 from winchline.background.smtp import SmtpMailSender
