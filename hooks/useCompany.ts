@@ -15,7 +15,8 @@ import {
   type RouteState,
 } from '../services/api/generated';
 import { companyQuery } from '../services/queries/company';
-import { getDeviceTimeZone } from '../utils/timeZones';
+import { convertToLocalDateTime, getDeviceTimeZone } from '../utils/timeZones';
+import { useCurrentTime } from './useCurrentTime';
 
 type CompanyMutation<Input> = UseMutationResult<CompanyResponse, Error, Input>;
 
@@ -28,6 +29,11 @@ export function useCompanyTimeZone(): string {
   // Every job card calls this, so mounting one must not start a request.
   const { data } = useQuery({ ...companyQuery, refetchOnMount: false, retryOnMount: false });
   return data?.timeZone ?? getDeviceTimeZone();
+}
+
+/** Today's date in the company's time zone, as "2027-01-12". */
+export function useCompanyDate(): string {
+  return convertToLocalDateTime(useCurrentTime(), useCompanyTimeZone()).date;
 }
 
 export function useBlanketPermit(state: RouteState): BlanketPermitResponse | undefined {

@@ -49,7 +49,7 @@ export const jobFormSchema = object({
     .min(1, 'Choose at least one state.'),
   date: string().required(),
   time: string().required(),
-  loadDesc: createTextSchema().required('Describe the load.'),
+  loadDesc: createTextSchema(MAX_TEXT_LENGTH).required('Describe the load.'),
   loadLengthFt: createMeasurementSchema('length'),
   loadWidthFt: createMeasurementSchema('width'),
   loadHeightFt: createMeasurementSchema('height'),

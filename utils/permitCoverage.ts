@@ -1,4 +1,5 @@
 // The server has the same rule, and both run test/fixtures/permitCoverage.json.
+import type { PermitResponse } from '../services/api/generated';
 import {
   findExceededLimits,
   formatMeasurement,
@@ -75,6 +76,16 @@ export function computeCoverage(
   return permit && !permit.blanket
     ? compareWithLimits(trip, permit)
     : computeBlanketCoverage(trip, blanket);
+}
+
+/** A saved permit keeps the server's verdict, but its blanket can expire while the phone is offline. */
+export function applyBlanketExpiry(permit: PermitResponse, today: string): PermitResponse {
+  const { blanket, blanketExpiresOn, coverage, jobStatus } = permit;
+  const isUndelivered = ['open', 'assigned', 'in_progress'].includes(jobStatus);
+  const hasExpired = blanket && blanketExpiresOn !== null && blanketExpiresOn < today;
+  return coverage === 'covered' && isUndelivered && hasExpired
+    ? { ...permit, coverage: 'expired' }
+    : permit;
 }
 
 /** Why an issued permit does not cover its load. Null when it does, or is not issued yet. */

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { useCompanyTimeZone } from '../../hooks/useCompany';
+import { useCompanyDate } from '../../hooks/useCompany';
 import { getDateRangeError, type DateRange } from '../../utils/dateRanges';
-import { convertToLocalDateTime } from '../../utils/timeZones';
 import { ActionButton } from '../ui/ActionButton';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { DateField } from '../ui/DateField';
@@ -15,8 +14,7 @@ interface DateRangeSheetProps extends SheetProps {
   onSubmit: (range: DateRange) => void;
 }
 
-function getMonthToDate(timeZone: string): DateRange {
-  const today = convertToLocalDateTime(new Date().toISOString(), timeZone).date;
+function getMonthToDate(today: string): DateRange {
   return { from: today.replace(/\d\d$/, '01'), to: today };
 }
 
@@ -27,9 +25,9 @@ export function DateRangeSheet({
   onSubmit,
   ...sheetProps
 }: DateRangeSheetProps): ReactElement {
-  const timeZone = useCompanyTimeZone();
+  const today = useCompanyDate();
   const [editedRange, setEditedRange] = useState<DateRange>();
-  const range = editedRange ?? defaultRange ?? getMonthToDate(timeZone);
+  const range = editedRange ?? defaultRange ?? getMonthToDate(today);
   const rangeError = getDateRangeError(range);
 
   return (

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useQueuedAppearance } from '../../hooks/useQueuedAppearance';
 import type { JobDetail } from '../../services/api/generated';
 import type { JobWithQueue } from '../../services/queue/applyQueuedItems';
 import { ActionButton } from '../ui/ActionButton';
@@ -8,14 +9,11 @@ import { Notice } from '../ui/Notice';
 
 export function JobNotices({ job }: { job: JobWithQueue<JobDetail> }): ReactElement {
   const router = useRouter();
+  const queued = useQueuedAppearance();
   return (
     <>
       {job.queueState === 'queued' && (
-        <Notice
-          tone="neutral"
-          icon="cloud-upload-outline"
-          message="Saved on this phone. Sends with signal."
-        />
+        <Notice tone={queued.tone} icon={queued.icon} message={queued.label} />
       )}
       {(job.queueState === 'failed' || job.queueState === 'rejected') && (
         <Notice

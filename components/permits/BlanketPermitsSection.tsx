@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { ROUTE_STATE_NAMES } from '../../constants/jobs';
-import { useUpdateCompany } from '../../hooks/useCompany';
+import { useCompanyDate, useUpdateCompany } from '../../hooks/useCompany';
 import type { BlanketPermitResponse, CompanyResponse } from '../../services/api/generated';
 import { formatPermitExpiry, formatLimits } from '../../utils/permitLimits';
 import { joinDetails } from '../../utils/text';
-import { convertToLocalDateTime } from '../../utils/timeZones';
 import { ListRow } from '../ui/ListRow';
 import { MutationSheet } from '../ui/MutationSheet';
 import { Panel } from '../ui/Panel';
@@ -72,7 +71,7 @@ function BlanketCard({
 }
 
 export function BlanketPermitsSection({ company }: { company: CompanyResponse }): ReactElement {
-  const today = convertToLocalDateTime(new Date(), company.timeZone).date;
+  const today = useCompanyDate();
   return (
     <>
       <SectionHeading title="Blanket permits" />

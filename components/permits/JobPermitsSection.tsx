@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { ROUTE_STATE_NAMES } from '../../constants/jobs';
+import { useCompanyDate } from '../../hooks/useCompany';
 import { useAddPermit } from '../../hooks/usePermits';
 import { RouteState, type JobDetail } from '../../services/api/generated';
 import { getErrorMessage } from '../../services/api/getErrorMessage';
 import { getJobTrip } from '../../utils/jobTrip';
 import { isOversize } from '../../utils/oversize';
+import { applyBlanketExpiry } from '../../utils/permitCoverage';
 import { getPermitAppearance, getPermitFlags } from '../../utils/permitLabels';
 import { joinDetails } from '../../utils/text';
 import { ActionButton } from '../ui/ActionButton';
@@ -23,6 +25,8 @@ import { StateSquare } from './StateSquare';
 export function JobPermitsSection({ job }: { job: JobDetail }): ReactElement | null {
   const addition = useAddPermit(job.id);
   const [isAdding, setIsAdding] = useState(false);
+  const today = useCompanyDate();
+  const permits = job.permits.map((permit) => applyBlanketExpiry(permit, today));
   const statesWithoutPermit = Object.values(RouteState).filter(
     (state) => !job.permits.some((permit) => permit.state === state),
   );
@@ -60,7 +64,7 @@ export function JobPermitsSection({ job }: { job: JobDetail }): ReactElement | n
           )
         }
       />
-      {job.permits.map((permit) => (
+      {permits.map((permit) => (
         <Panel
           key={permit.id}
           variant="list"

@@ -2,8 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ROUTE_STATE_NAMES } from '../../constants/jobs';
+import { useCompanyDate } from '../../hooks/useCompany';
 import { usePermit, useUploadPermitPdf } from '../../hooks/usePermits';
 import { useIsOfficeUser } from '../../hooks/useSession';
+import { applyBlanketExpiry } from '../../utils/permitCoverage';
 import { joinDetails } from '../../utils/text';
 import { DetailHeader } from '../ui/DetailHeader';
 import { ListRow } from '../ui/ListRow';
@@ -26,6 +28,7 @@ export function PermitScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePermit(id);
   const pdfUpload = useUploadPermitPdf(id);
+  const today = useCompanyDate();
   const isOfficeUser = useIsOfficeUser();
 
   return (
@@ -48,7 +51,7 @@ export function PermitScreen(): ReactElement {
         >
           <RefreshFailureStrip query={query} />
           <ScrollContent onRefresh={query.refetch}>
-            <CoverageNotice permit={permit} />
+            <CoverageNotice permit={applyBlanketExpiry(permit, today)} />
             <PermitStepper status={permit.status} />
             <SectionHeading title="Paperwork" />
             <Panel variant="list">

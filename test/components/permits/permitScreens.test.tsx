@@ -163,6 +163,27 @@ test('a driver is told by how much an issued permit falls short', async () => {
   expect(screen.getByText(/1′ 0″ over the permit’s 12′ 0″ width limit/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['in_progress', 'Does not cover this load'],
+  ['awaiting_approval', 'Covers this load'],
+] as const)(
+  'a saved permit whose blanket has since expired, on a job %s, reads “%s”',
+  async (jobStatus, expectedText) => {
+    await renderPermit(
+      {
+        status: 'issued',
+        blanket: true,
+        coverage: 'covered',
+        blanketExpiresOn: '2020-01-31',
+        jobStatus,
+      },
+      { user: { role: 'driver' } },
+    );
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 test('the office adds a permit from Job detail', async () => {
   const { api } = await renderApp({
     path: '/jobs/job-1',
