@@ -7,6 +7,7 @@ import {
   API_URL,
   APP_PORT,
   APP_URL,
+  CACHE_DIRECTORY,
   findChromiumPath,
   getDatabaseUrl,
   MAIL_DIRECTORY,
@@ -22,7 +23,9 @@ const serverEnvironment = {
   SMTP_PORT,
 };
 
-mkdirSync(path.dirname(MAIL_DIRECTORY), { recursive: true });
+// Metro caches modules in TMPDIR with the API's address inlined, and does not notice a new address.
+const metroCacheDirectory = path.join(CACHE_DIRECTORY, `metro-${API_PORT}`);
+mkdirSync(metroCacheDirectory, { recursive: true });
 
 export default defineConfig({
   timeout: 240_000,
@@ -64,7 +67,12 @@ export default defineConfig({
     {
       name: 'app',
       command: `npx expo start dev --no-dev --port ${APP_PORT}`,
-      env: { EXPO_PUBLIC_API_URL: API_URL },
+      env: {
+        EXPO_PUBLIC_API_URL: API_URL,
+        TMPDIR: metroCacheDirectory,
+        EXPO_OFFLINE: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
       url: `${APP_URL}/status`,
       reuseExistingServer: !process.env.CI,
     },

@@ -27,7 +27,8 @@ const { result } = concurrently(
     {
       name: 'app',
       command: `expo start dev --port ${appPort}`,
-      env: { EXPO_PUBLIC_API_URL: apiUrl },
+      // The browser entry needs neither Expo's servers nor its desktop debugger.
+      env: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
     },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },

@@ -11,7 +11,8 @@ export const APP_PORT = process.env.E2E_APP_PORT ?? '8181';
 export const SMTP_PORT = process.env.E2E_SMTP_PORT ?? '8125';
 export const API_URL = `http://localhost:${API_PORT}`;
 export const APP_URL = `http://localhost:${APP_PORT}`;
-export const MAIL_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/maildir');
+export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');
+export const MAIL_DIRECTORY = path.join(CACHE_DIRECTORY, 'maildir');
 
 export function getDatabaseUrl() {
   const url = new URL(
