@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HAZARD_KINDS } from '../../constants/hazardKinds';
 import { spacing } from '../../constants/theme';
 import { useQueuedAppearance } from '../../hooks/useQueuedAppearance';
+import { useCurrentUser } from '../../hooks/useSession';
 import type { ActiveHazard } from '../../services/hazards/activeHazards';
 import { formatRelativePosition, type Coordinates } from '../../utils/coordinates';
 import { formatShortName } from '../../utils/names';
@@ -22,7 +23,9 @@ interface HazardCardProps {
 export function HazardCard({ hazard, ownPosition, nowMs, onPress }: HazardCardProps): ReactElement {
   const { label, icon, tone } = HAZARD_KINDS[hazard.kind];
   const queuedFlag = useQueuedAppearance();
-  const author = hazard.driverName === undefined ? 'you' : formatShortName(hazard.driverName);
+  const isAuthor = useCurrentUser().id === hazard.driverId;
+  const author =
+    isAuthor || hazard.driverName === undefined ? 'you' : formatShortName(hazard.driverName);
   return (
     <Panel onPress={onPress} flags={hazard.isUnsent ? [queuedFlag] : []} contentStyle={styles.row}>
       <IconSquare icon={icon} tone={tone} />

@@ -35,6 +35,7 @@ export function HazardDetailSheet({
 }: HazardDetailSheetProps): ReactElement {
   const { label, tone, icon } = HAZARD_KINDS[hazard.kind];
   const isAuthor = useCurrentUser().id === hazard.driverId;
+  const author = isAuthor || hazard.driverName === undefined ? 'You' : hazard.driverName;
   const canClear = useIsOfficeUser() || isAuthor;
   const clearHazard = useClearHazard();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -92,7 +93,7 @@ export function HazardDetailSheet({
           formatTimeLeft(hazard.expiresAtMs - nowMs),
         )}
       />
-      <LabelValueRow label="Posted by" value={hazard.driverName ?? 'You'} />
+      <LabelValueRow label="Posted by" value={author} />
     </BottomSheet>
   );
 }

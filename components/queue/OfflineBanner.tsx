@@ -79,8 +79,11 @@ export function OfflineBanner({ children }: { children: ReactNode }): ReactEleme
   const insets = useSafeAreaInsets();
   const insetsBelowBanner = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   const items = useUnsentItems();
-  const content = getBannerContent(useIsOnline(), items);
-  const canOpenQueue = isRole(useAccessLevel()) && items.length > 0 && pathname !== '/queue';
+  const isOnline = useIsOnline();
+  const accessLevel = useAccessLevel();
+  // The queue of a user who is no longer an active driver is paused, not sending.
+  const content = getBannerContent(isOnline, isOnline && accessLevel !== 'driver' ? [] : items);
+  const canOpenQueue = isRole(accessLevel) && items.length > 0 && pathname !== '/queue';
   const openQueue = canOpenQueue ? () => router.navigate('/queue') : undefined;
 
   return (

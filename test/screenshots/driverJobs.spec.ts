@@ -40,8 +40,10 @@ test('jobs and presets that fail to load', async ({ company, openPhone }) => {
   // Signing in would otherwise save both lists.
   await phone.route(/\/(jobs|presets)\?/, (route) => route.abort());
   await signInAs(phone, company.driver);
+  await setAirplaneMode(phone, true);
   await expect(phone.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(phone, 'driver/jobs-unreachable');
+  await setAirplaneMode(phone, false);
   await captureLoadingAndError(phone, 'driver/jobs', { appPath: '/jobs', apiPath: '/jobs' });
   await captureLoadingAndError(phone, 'driver/presets', {
     appPath: '/presets',

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildUser } from '../../support/accounts';
 import { buildErrorResponse } from '../../support/fakeApi';
 import {
   createQueueTestApp,
@@ -34,6 +35,21 @@ describe('the banner', () => {
     await renderTestApp(await createQueueTestApp({ isOnline: false, user: null }), '/sign-in');
 
     expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  });
+
+  it("does not say that a deactivated driver's queue is sending", async () => {
+    const app = await createQueueTestApp({
+      handlers: {
+        'POST /waybills': buildErrorResponse(403, 'user_not_active'),
+        'GET /me': buildUser({ status: 'inactive' }),
+      },
+    });
+    await enqueueWaybill(app);
+
+    await renderTestApp(app, '/waiting');
+
+    await screen.findByText('Your account is deactivated');
+    expect(screen.queryByText(/Still sending/)).toBeNull();
   });
 
   it('reports a rejected item while online', async () => {
