@@ -16,9 +16,7 @@ import { unfinishedJobsQuery } from '../services/queries/jobs';
 import type { AcceptOutcome } from '../services/queue/createQueue';
 import type { AcceptContent } from '../services/queue/queueItem';
 import { getPermitBadge } from '../utils/jobPermits';
-import { convertToLocalDateTime } from '../utils/timeZones';
-import { useCompanyTimeZone } from './useCompany';
-import { useCurrentTime } from './useCurrentTime';
+import { useCompanyDate } from './useCompany';
 import { useJob } from './useJobs';
 import { useJobWithQueue } from './useQueue';
 import { useServices } from './useServices';
@@ -59,7 +57,7 @@ export function useUpToDateJob({
   dataUpdatedAt,
 }: UseQueryResult<JobDetail>): JobDetail | undefined {
   const job = useJobWithQueue(data, dataUpdatedAt);
-  const { date: today } = convertToLocalDateTime(useCurrentTime(), useCompanyTimeZone());
+  const today = useCompanyDate();
   return job && job.tripDate < today ? { ...job, tripDate: today } : job;
 }
 
