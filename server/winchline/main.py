@@ -1,5 +1,6 @@
 """The API server: `uvicorn winchline.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -97,6 +98,8 @@ def create_app(
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # A full garbage collection stalls every request and socket. Spare it the loaded modules.
+        gc.freeze()
         async with listen_for_events(settings.database_url, event_hub):
             yield
         await websocket_push_sender.flush()

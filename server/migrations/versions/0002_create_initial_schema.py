@@ -51,6 +51,15 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("unit_number", sa.Text(), nullable=False),
+        sa.Column(
+            "sort_key",
+            sa.Text(),
+            sa.Computed(
+                "REGEXP_REPLACE((REGEXP_REPLACE(lower(unit_number), '(?<![0-9])(?=[0-9])', '0000000', 'g')), '(?<![0-9])0*(?=[0-9]{8})', '', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("length_ft", sa.Double(), nullable=False),
         sa.Column("width_ft", sa.Double(), nullable=False),
         sa.Column("height_ft", sa.Double(), nullable=False),

@@ -45,7 +45,7 @@ class Member:
         return self.role is UserRole.DRIVER
 
 
-# Built once, because every request runs it.
+# Built once and run without the ORM's row processing, because every request runs it.
 _PRINCIPAL_QUERY = select(User.id, User.company_id, User.role, User.status, User.name).where(
     User.id == bindparam("user_id"), User.auth_subject == bindparam("auth_subject")
 )
@@ -55,7 +55,8 @@ _bearer_scheme = HTTPBearer(auto_error=False)
 
 async def load_principal(session: AsyncSession, claims: AccessClaims) -> Principal:
     parameters = {"user_id": claims.user_id, "auth_subject": claims.auth_subject}
-    row = (await session.execute(_PRINCIPAL_QUERY, parameters)).one_or_none()
+    connection = await session.connection()
+    row = (await connection.execute(_PRINCIPAL_QUERY, parameters)).one_or_none()
     if row is None:
         raise UnauthorizedError("access token was revoked")
     return Principal(*row)

@@ -1,12 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, column, func
+from sqlalchemy import Computed, ForeignKey, Index, Text, UniqueConstraint, column, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from winchline.assets.rules import AssetType
 from winchline.core.database import Base, UuidPrimaryKey
 from winchline.core.foreign_keys import build_company_foreign_key
+
+# Pads each number to eight digits, so that T-2 sorts before T-10.
+_SORT_KEY = (
+    func.lower(column("unit_number"), type_=Text)
+    .regexp_replace("(?<![0-9])(?=[0-9])", "0000000", flags="g")
+    .regexp_replace("(?<![0-9])0*(?=[0-9]{8})", "", flags="g")
+)
 
 
 class Asset(Base):
@@ -26,6 +33,7 @@ class Asset(Base):
     client_id: Mapped[UUID | None]
     type: Mapped[AssetType]
     unit_number: Mapped[str]
+    sort_key: Mapped[str] = mapped_column(Computed(_SORT_KEY, persisted=True), deferred=True)
     length_ft: Mapped[float]
     width_ft: Mapped[float]
     # The deck height of a trailer or float.

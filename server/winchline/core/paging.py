@@ -12,7 +12,7 @@ from fastapi import Depends, Query
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Select, asc, bindparam, desc, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
 from winchline.core.errors import InvalidInputError
@@ -109,7 +109,7 @@ class PagedQuery:
         return replace(self, statement=self.statement.where(*conditions))
 
     async def fetch_page(
-        self, session: AsyncSession, page: PageParams, **parameters: object
+        self, executor: AsyncSession | AsyncConnection, page: PageParams, **parameters: object
     ) -> RowPage:
         parameters["page_row_count"] = page.limit + 1
         statement = self._first_page
@@ -117,7 +117,7 @@ class PagedQuery:
             cursor_values = decode_cursor(page.cursor, self.sort_columns)
             parameters.update(zip(self._cursor_names, cursor_values, strict=True))
             statement = self._later_page
-        result = await session.execute(statement, parameters)
+        result = await executor.execute(statement, parameters)
         column_names = list(result.keys())
         rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
 

@@ -7,7 +7,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, and_, case, func, select
+from sqlalchemy import ColumnElement, Select, and_, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from winchline.accounts.dependencies import Member
@@ -47,15 +47,10 @@ _STATUS = case(
     (AssetAssignment.asset_id.is_not(None), AssetStatus.IN_USE.value),
     else_=AssetStatus.AVAILABLE.value,
 )
-_UNIT_KEY = func.lower(Asset.unit_number, type_=Asset.unit_number.type)
-# Pads each number to eight digits, so that T-2 sorts before T-10.
-_PADDED_UNIT_KEY = _UNIT_KEY.regexp_replace(r"(\d+)", r"0000000\1", flags="g").regexp_replace(
-    r"0*(\d{8,})", r"\1", flags="g"
-)
 _SORT_COLUMNS = (
     build_enum_index(Asset.type, AssetType).label("type_index"),
-    _PADDED_UNIT_KEY.cast(Text).label("padded_unit_key"),
-    _UNIT_KEY.label("unit_key"),
+    Asset.sort_key,
+    func.lower(Asset.unit_number, type_=Asset.unit_number.type).label("unit_key"),
 )
 
 

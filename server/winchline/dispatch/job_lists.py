@@ -61,7 +61,9 @@ async def list_jobs(
     query = _build_list_query(UnboundMember(user.is_driver), filters)
     if search_words:
         query = query.add_conditions(await build_job_search_conditions(session, user, search_words))
-    rows = await query.fetch_page(session, page, **bind_card_parameters(user, now))
+    # The rows hold no entities, so the connection spares them the ORM's processing.
+    connection = await session.connection()
+    rows = await query.fetch_page(connection, page, **bind_card_parameters(user, now))
     for row in rows.items:
         add_computed_fields(row, user)
     return JobPage.model_validate(rows)
