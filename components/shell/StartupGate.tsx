@@ -23,6 +23,9 @@ export function StartupGate({ children }: { children: ReactNode }): ReactElement
     );
   }, [restore]);
 
+  // On Android, position sharing keeps the process and its unlocked session alive after the app is
+  // closed, and reopening it only mounts the root view again.
+  useEffect(() => session.lock(), [session]);
   useEffect(restoreSavedData, [restoreSavedData]);
   useEffect(() => {
     if (isSettled) {

@@ -30,6 +30,8 @@ export interface Session extends ApiCredentials, ReadonlyStore<SessionState> {
   changePassword(passwords: PasswordChangeRequest): Promise<void>;
   /** Switches to the session that an operation such as sign-up or joining a company returned. */
   adopt(response: SessionResponse): Promise<void>;
+  /** Locks the screens if the user has biometric unlock on. Requests are still authorized. */
+  lock(): void;
   unlock(): void;
   /** Stores a newer copy of the signed-in user. */
   updateUser(user: UserResponse): Promise<void>;
@@ -70,13 +72,16 @@ export function createSession(secureStore: SecureStore, biometricLock: Biometric
     return recordStore.write(record);
   }
 
+  function isLockEnabled(): boolean {
+    return record !== null && biometricLock.preferences.getState()[record.user.id] === 'enabled';
+  }
+
   async function restore(): Promise<void> {
     const isLoading = (): boolean => state.getState().status === 'loading';
     const savedRecord = isLoading() ? await recordStore.read() : null;
     if (isLoading()) {
       record = savedRecord;
-      isLocked =
-        record !== null && biometricLock.preferences.getState()[record.user.id] === 'enabled';
+      isLocked = isLockEnabled();
       state.setState(buildState(record, isLocked));
     }
   }
@@ -168,6 +173,12 @@ export function createSession(secureStore: SecureStore, biometricLock: Biometric
     updateUser,
     reloadUser: async () => updateUser(await api.getMe()),
     signIn: async (credentials) => adopt(await api.signIn(credentials, { isAnonymous: true })),
+    lock() {
+      if (isLockEnabled()) {
+        isLocked = true;
+        state.setState(buildState(record, isLocked));
+      }
+    },
     unlock() {
       clearLock();
       state.setState(buildState(record, isLocked));

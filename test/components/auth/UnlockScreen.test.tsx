@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeBiometrics } from '../../../dev/standIns/fakeBiometrics';
 import type { AuthenticationResult } from '../../../services/device/biometrics';
 import { createTestApp, restartTestApp, type TestAppOptions } from '../../support/createTestApp';
-import { buildErrorResponse } from '../../support/fakeApi';
+import { buildErrorResponse, buildPage, NO_CONTENT } from '../../support/fakeApi';
+import { buildJobSummary } from '../../support/jobs';
+import { createQueueTestApp, enqueueHazard } from '../../support/queue';
 import { renderApp, renderTestApp } from '../../support/renderApp';
 import { fillFields, pressButton } from '../../support/screenActions';
 
@@ -35,6 +37,50 @@ test('accepting the offer locks the next launch', async () => {
   const { services } = restartTestApp(app);
   await services.restore();
   expect(services.session.getState().status).toBe('locked');
+});
+
+describe('reopening the app in a process that stayed alive', () => {
+  async function reopenApp() {
+    const job = buildJobSummary({ status: 'in_progress', allowedActions: ['sign'] });
+    const app = await createQueueTestApp({
+      biometrics: createFakeBiometrics({ enrolledKind: 'face' }),
+      handlers: { 'GET /jobs': buildPage([job]), 'PUT /me/position': NO_CONTENT },
+    });
+    await renderTestApp(app);
+    await pressButton('Turn on');
+    await screen.unmount();
+    app.device.biometrics.setOptions({ result: 'cancelled' });
+    await renderTestApp(app);
+    await screen.findByText('Welcome back');
+    return app;
+  }
+
+  test('hides the user’s data until the unlock', async () => {
+    const { device } = await reopenApp();
+    expect(screen.queryByText('Generator house')).toBeNull();
+
+    device.biometrics.setOptions({ result: 'success' });
+    await pressButton(/^Unlock with/);
+
+    expect(await screen.findByText('Generator house')).toBeOnTheScreen();
+  });
+
+  test('keeps sharing the position while locked', async () => {
+    const { api, device } = await reopenApp();
+    const position = { lat: 31.8, lng: -103.3 };
+
+    await act(() => device.location.setPosition(position));
+
+    expect(api.getRequests('PUT /me/position').at(-1)?.body).toEqual(position);
+  });
+
+  test('keeps sending the queue while locked', async () => {
+    const app = await reopenApp();
+
+    await act(() => enqueueHazard(app));
+
+    expect(app.services.queue.getItems()).toMatchObject([{ kind: 'hazard', state: 'sent' }]);
+  });
 });
 
 test('a phone without biometrics is offered no unlock', async () => {
