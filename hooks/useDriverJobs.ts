@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import type { StatusAppearance } from '../constants/theme';
 import {
@@ -17,8 +12,7 @@ import type { AcceptOutcome } from '../services/queue/createQueue';
 import type { AcceptContent } from '../services/queue/queueItem';
 import { getPermitBadge } from '../utils/jobPermits';
 import { useCompanyDate } from './useCompany';
-import { useJob } from './useJobs';
-import { useJobWithQueue } from './useQueue';
+import { useLatestJob } from './useLatestJob';
 import { useServices } from './useServices';
 
 type Acceptance = AcceptContent & { clientId: string };
@@ -51,16 +45,12 @@ export function useDeclineJob(jobId: string): UseMutationResult<DeclinedJob, Err
   });
 }
 
-/** Applies the queue and today's date, since a blanket permit can expire while the phone is offline. */
-export function useUpToDateJob({
-  data,
-  dataUpdatedAt,
-}: UseQueryResult<JobDetail>): JobDetail | undefined {
-  const job = useJobWithQueue(data, dataUpdatedAt);
+/** Moves a past `tripDate` to today, since a blanket permit can expire while the phone is offline. */
+export function useJobAsOfToday(job: JobDetail | undefined): JobDetail | undefined {
   const today = useCompanyDate();
   return job && job.tripDate < today ? { ...job, tripDate: today } : job;
 }
 
 export function usePermitBadge(job: JobSummary): StatusAppearance | null {
-  return getPermitBadge(job, useUpToDateJob(useJob(job.id)));
+  return getPermitBadge(job, useJobAsOfToday(useLatestJob(job.id).detail));
 }

@@ -1,8 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import type { JobDetail } from '../services/api/generated';
 import { createJobQuery } from '../services/queries/jobs';
-import { listJobWaybills, type JobWaybill } from '../services/queue/listJobWaybills';
+import {
+  listJobWaybills,
+  type JobWaybill,
+  type WaybillJobFields,
+} from '../services/queue/listJobWaybills';
 import { useItemsNewerThanData } from './useQueue';
 
 interface JobWaybills {
@@ -12,8 +15,8 @@ interface JobWaybills {
   unsignedWaybill: JobWaybill | undefined;
 }
 
-/** `job` is the data of the job's query, with the queue applied. */
-export function useJobWaybills(job: JobDetail): JobWaybills {
+/** `job` comes from `useLatestJob`. */
+export function useJobWaybills(job: WaybillJobFields): JobWaybills {
   const queryState = useQueryClient().getQueryState(createJobQuery(job.id).queryKey);
   const waybills = listJobWaybills(job, useItemsNewerThanData(queryState?.dataUpdatedAt ?? 0));
   const newestWaybill = waybills.at(-1);

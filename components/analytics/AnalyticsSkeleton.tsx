@@ -5,12 +5,13 @@ import { radii, spacing } from '../../constants/theme';
 import { ColumnRow } from '../ui/ColumnRow';
 import { Panel } from '../ui/Panel';
 import { SkeletonBlock } from '../ui/SkeletonBlock';
+import { SkeletonGroup } from '../ui/skeletonParts';
 
 const BAR_HEIGHTS = [84, 60, 72, 104, 40];
 
 export function AnalyticsSkeleton(): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.container}>
+    <SkeletonGroup>
       <SkeletonBlock height={112} radius={radii.card} />
       <ColumnRow>
         <SkeletonBlock height={70} radius={radii.card} />
@@ -29,12 +30,11 @@ export function AnalyticsSkeleton(): ReactElement {
         <SkeletonBlock />
         <SkeletonBlock width="70%" />
       </Panel>
-    </View>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md },
   bars: {
     flexDirection: 'row',
     alignItems: 'flex-end',

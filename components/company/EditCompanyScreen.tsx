@@ -5,6 +5,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import type { CompanyResponse } from '../../services/api/generated';
 import { DetailHeader } from '../ui/DetailHeader';
+import { FormSkeleton } from '../ui/FormSkeleton';
 import { QueryScreen } from '../ui/QueryScreen';
 import { SubmitFormScreen } from '../ui/SubmitFormScreen';
 import { showSuccessToast } from '../ui/toast';
@@ -34,7 +35,7 @@ function EditCompanyForm({ company }: { company: CompanyResponse }): ReactElemen
 
 export function EditCompanyScreen(): ReactElement {
   return (
-    <QueryScreen title={TITLE} query={useCompany()}>
+    <QueryScreen title={TITLE} query={useCompany()} skeleton={<FormSkeleton fieldCount={2} />}>
       {(company) => <EditCompanyForm company={company} />}
     </QueryScreen>
   );

@@ -16,6 +16,7 @@ import { QueryScreen } from '../ui/QueryScreen';
 import { ScreenContainer } from '../ui/ScreenContainer';
 import { ScrollContent } from '../ui/ScrollContent';
 import { SectionHeading } from '../ui/SectionHeading';
+import { SkeletonList } from '../ui/SkeletonList';
 import { RolePicker } from './RolePicker';
 
 function MemberDetails({ member }: { member: UserResponse }): ReactElement {
@@ -111,7 +112,7 @@ function MemberDetails({ member }: { member: UserResponse }): ReactElement {
 export function MemberScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen title="Manage person" query={useUsers()}>
+    <QueryScreen title="Manage person" query={useUsers()} skeleton={<SkeletonList />}>
       {(users) => {
         const member = users.find((user) => user.id === id && user.status !== 'pending');
         return member ? <MemberDetails member={member} /> : <UnavailableScreen />;

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { useDeclineJob } from '../../hooks/useDriverJobs';
 import { useGoBack } from '../../hooks/useGoBack';
-import type { JobDetail } from '../../services/api/generated';
 import type { JobWithQueue } from '../../services/queue/applyQueuedItems';
+import type { JobCardFields } from '../../utils/jobLabels';
 import { ActionBar } from '../ui/ActionBar';
 import { ActionButton } from '../ui/ActionButton';
 import { ReasonSheet } from '../ui/ReasonSheet';
@@ -14,7 +14,11 @@ import { NextActionButton } from './NextActionButton';
 const DECLINE_REASONS = ['Out of hours', 'Truck is down', 'Can’t make the time', 'Off today'];
 
 /** The footer of Job detail for the job's driver. */
-export function DriverJobActions({ job }: { job: JobWithQueue<JobDetail> }): ReactElement | null {
+export function DriverJobActions({
+  job,
+}: {
+  job: JobWithQueue<JobCardFields>;
+}): ReactElement | null {
   const goBack = useGoBack();
   const [isDeclining, setIsDeclining] = useState(false);
   const nextAction = getNextDriverAction(job);

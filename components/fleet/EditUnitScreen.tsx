@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useAsset } from '../../hooks/useAssets';
 import { updateAsset, type AssetResponse } from '../../services/api/generated';
 import { buildUnitFormValues, pickChangedFields } from '../../utils/unitForm';
+import { FormSkeleton } from '../ui/FormSkeleton';
 import { QueryScreen } from '../ui/QueryScreen';
 import { UnitForm } from './UnitForm';
 
@@ -25,7 +26,7 @@ export function EditUnitScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useAsset(id);
   return (
-    <QueryScreen title={TITLE} query={query}>
+    <QueryScreen title={TITLE} query={query} skeleton={<FormSkeleton fieldCount={5} />}>
       {(asset) => <EditUnitForm asset={asset} />}
     </QueryScreen>
   );

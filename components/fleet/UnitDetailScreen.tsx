@@ -17,6 +17,7 @@ import { SectionHeading } from '../ui/SectionHeading';
 import { AssignmentCard } from './AssignmentCard';
 import { UnitChangeSheet, type UnitChange } from './UnitChangeSheet';
 import { UnitOverview } from './UnitOverview';
+import { UnitSkeleton } from './UnitSkeleton';
 
 interface UnitDetailProps {
   asset: AssetResponse;
@@ -87,7 +88,7 @@ export function UnitDetailScreen(): ReactElement {
         />
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<UnitSkeleton />}>
         {(asset) => <UnitDetail asset={asset} refetchAsset={query.refetch} />}
       </QueryView>
     </ScreenContainer>

@@ -2,12 +2,12 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useQueuedAppearance } from '../../hooks/useQueuedAppearance';
-import type { JobDetail } from '../../services/api/generated';
 import type { JobWithQueue } from '../../services/queue/applyQueuedItems';
+import type { JobCardFields } from '../../utils/jobLabels';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
 
-export function JobNotices({ job }: { job: JobWithQueue<JobDetail> }): ReactElement {
+export function JobNotices({ job }: { job: JobWithQueue<JobCardFields> }): ReactElement {
   const router = useRouter();
   const queued = useQueuedAppearance();
   return (

@@ -1,16 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { useJob, useMarkJobViewed } from '../../hooks/useJobs';
-import { useJobWithQueue } from '../../hooks/useQueue';
+import { useMarkJobViewed } from '../../hooks/useJobs';
+import { useLatestJob } from '../../hooks/useLatestJob';
 import { useIsOfficeUser } from '../../hooks/useSession';
+import { isConnectionError } from '../../services/api/apiError';
 import { DriverJobActions } from '../driverJobs/DriverJobActions';
 import { JobPermitsSection } from '../permits/JobPermitsSection';
 import { AppText } from '../ui/AppText';
 import { DetailHeader } from '../ui/DetailHeader';
 import { IconButton } from '../ui/IconButton';
 import { Panel } from '../ui/Panel';
-import { hasUsableData, QueryView } from '../ui/QueryView';
+import { QueryView } from '../ui/QueryView';
 import { ScreenContainer } from '../ui/ScreenContainer';
 import { ScrollContent } from '../ui/ScrollContent';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -18,17 +19,22 @@ import { JobWaybillSection } from '../waybill/JobWaybillSection';
 import { JobCrewSection } from './JobCrewSection';
 import { JobFacts } from './JobFacts';
 import { JobNotices } from './JobNotices';
+import { JobSkeleton } from './JobSkeleton';
 import { JobSummaryPanel } from './JobSummaryPanel';
 import { JobTimeline } from './JobTimeline';
 import { OfficeJobActions } from './OfficeJobActions';
+import { PartialJobScreen } from './PartialJobScreen';
 
 export function JobScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isOfficeUser = useIsOfficeUser();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const query = useJob(id);
-  const job = useJobWithQueue(hasUsableData(query) ? query.data : undefined, query.dataUpdatedAt);
+  const { query, detail: job, summary } = useLatestJob(id);
   useMarkJobViewed(job);
+
+  if (!job && summary && isConnectionError(query.error)) {
+    return <PartialJobScreen job={summary} onRetry={query.refetch} />;
+  }
 
   const header = (
     <DetailHeader
@@ -49,7 +55,7 @@ export function JobScreen(): ReactElement {
 
   return (
     <ScreenContainer header={header}>
-      <QueryView query={{ ...query, data: job }}>
+      <QueryView query={{ ...query, data: job }} skeleton={<JobSkeleton />}>
         {(loadedJob) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useCompanyTimeZone } from '../../hooks/useCompany';
 import { useIsOfficeUser } from '../../hooks/useSession';
-import type { JobDetail } from '../../services/api/generated';
-import { getAttentionFlags, getJobStatusAppearance } from '../../utils/jobLabels';
+import {
+  getAttentionFlags,
+  getJobStatusAppearance,
+  type JobCardFields,
+} from '../../utils/jobLabels';
 import { joinDetails } from '../../utils/text';
 import { formatDateTime } from '../../utils/times';
 import { formatWeight } from '../../utils/weights';
@@ -17,7 +20,7 @@ import { RouteStops } from '../ui/RouteStops';
 import { Separator } from '../ui/Separator';
 import { StatusTag } from '../ui/StatusTag';
 
-export function JobSummaryPanel({ job }: { job: JobDetail }): ReactElement {
+export function JobSummaryPanel({ job }: { job: JobCardFields }): ReactElement {
   const isOfficeUser = useIsOfficeUser();
   const timeZone = useCompanyTimeZone();
   // `JobNotices` shows a returned waybill together with its reason.

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useCompany } from '../../hooks/useCompany';
 import { DetailHeader } from '../ui/DetailHeader';
+import { FormSkeleton } from '../ui/FormSkeleton';
 import { QueryView } from '../ui/QueryView';
 import { ScreenContainer } from '../ui/ScreenContainer';
 import { NewJobForm } from './NewJobForm';
@@ -22,7 +23,7 @@ export function NewJobScreen(): ReactElement {
   }
   return (
     <ScreenContainer header={<DetailHeader title="New job" />}>
-      <QueryView query={companyQuery}>
+      <QueryView query={companyQuery} skeleton={<FormSkeleton />}>
         {({ timeZone }) => <NewJobForm timeZone={timeZone} />}
       </QueryView>
     </ScreenContainer>

@@ -5,6 +5,7 @@ import { useJob } from '../../hooks/useJobs';
 import type { JobDetail } from '../../services/api/generated';
 import { joinDetails } from '../../utils/text';
 import { DetailHeader } from '../ui/DetailHeader';
+import { FormSkeleton } from '../ui/FormSkeleton';
 import { QueryView } from '../ui/QueryView';
 import { ScreenContainer } from '../ui/ScreenContainer';
 
@@ -24,9 +25,13 @@ export function SavedJobScreen({ title, jobId, children }: SavedJobScreenProps):
   return (
     <ScreenContainer header={<DetailHeader title={title} subtitle={subtitle} />}>
       {companyQuery.data ? (
-        <QueryView query={jobQuery}>{(job) => children(job, companyQuery.data.timeZone)}</QueryView>
+        <QueryView query={jobQuery} skeleton={<FormSkeleton />}>
+          {(job) => children(job, companyQuery.data.timeZone)}
+        </QueryView>
       ) : (
-        <QueryView query={companyQuery}>{() => null}</QueryView>
+        <QueryView query={companyQuery} skeleton={<FormSkeleton />}>
+          {() => null}
+        </QueryView>
       )}
     </ScreenContainer>
   );

@@ -20,6 +20,7 @@ import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { DateField } from '../ui/DateField';
 import { DetailHeader } from '../ui/DetailHeader';
+import { FormSkeleton } from '../ui/FormSkeleton';
 import { ListRow } from '../ui/ListRow';
 import { MutationSheet } from '../ui/MutationSheet';
 import { Panel } from '../ui/Panel';
@@ -129,7 +130,11 @@ function BlanketPermitForm({ blanket }: { blanket: BlanketPermitResponse }): Rea
 export function BlanketPermitScreen(): ReactElement {
   const { stateCode } = useLocalSearchParams<{ stateCode: string }>();
   return (
-    <QueryScreen title="Blanket permit" query={useCompany()}>
+    <QueryScreen
+      title="Blanket permit"
+      query={useCompany()}
+      skeleton={<FormSkeleton fieldCount={4} />}
+    >
       {({ blanketPermits }) => {
         const blanket = blanketPermits.find((candidate) => candidate.state === stateCode);
         return blanket ? <BlanketPermitForm blanket={blanket} /> : <UnavailableScreen />;

@@ -10,6 +10,7 @@ import { buildLimitFormValues, createLimitsSchema, readLimits } from '../../util
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { DetailHeader } from '../ui/DetailHeader';
+import { FormSkeleton } from '../ui/FormSkeleton';
 import { Panel } from '../ui/Panel';
 import { QueryScreen } from '../ui/QueryScreen';
 import { SubmitFormScreen } from '../ui/SubmitFormScreen';
@@ -53,7 +54,7 @@ function PermitLimitsForm({ permit }: { permit: PermitResponse }): ReactElement 
 export function PermitLimitsScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen title={TITLE} query={usePermit(id)}>
+    <QueryScreen title={TITLE} query={usePermit(id)} skeleton={<FormSkeleton fieldCount={2} />}>
       {(permit) => <PermitLimitsForm permit={permit} />}
     </QueryScreen>
   );

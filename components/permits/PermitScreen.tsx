@@ -20,6 +20,7 @@ import { OpenPdfBar, PdfRow } from './PdfRow';
 import { PdfUploadRow } from './PdfUploadRow';
 import { PermitActions } from './PermitActions';
 import { PermitJobCard } from './PermitJobCard';
+import { PermitSkeleton } from './PermitSkeleton';
 import { PermitStepper } from './PermitStepper';
 import { PrintedLimitsRow } from './PrintedLimitsRow';
 
@@ -32,7 +33,7 @@ export function PermitScreen(): ReactElement {
   const isOfficeUser = useIsOfficeUser();
 
   return (
-    <QueryScreen title="Permit" query={query}>
+    <QueryScreen title="Permit" query={query} skeleton={<PermitSkeleton />}>
       {(permit) => (
         <ScreenContainer
           header={

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PERMIT_STATUS_APPEARANCES } from '../../constants/permits';
 import { radii, spacing } from '../../constants/theme';
@@ -11,29 +11,37 @@ import { AppIcon } from '../ui/AppIcon';
 import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
 
-const MARKER_SIZE = 28;
+export const MARKER_SIZE = 28;
 const LINE_WIDTH = 2;
+/** Fits "Submitted", the widest label, at a font scale of 1. */
+const MIN_COLUMN_WIDTH = 63;
+/** The screen's margins and the panel's padding. */
+const HORIZONTAL_INSET = 2 * (spacing.lg + spacing.xs);
 
+/** The steps run across the panel, or down it when their labels do not fit side by side. */
 export function PermitStepper({ status }: { status: PermitStatus }): ReactElement {
   const { colors } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = (width - HORIZONTAL_INSET) / PERMIT_STATUS_ORDER.length;
+  const layout = columnWidth >= MIN_COLUMN_WIDTH * fontScale ? horizontalStyles : verticalStyles;
   const completedCount = countCompletedSteps(status);
   const getStepColor = (index: number): string =>
     index < completedCount ? colors.primary : colors.border;
 
   return (
-    <Panel contentStyle={styles.panel}>
+    <Panel contentStyle={layout.panel}>
       <View
         accessible
         role="progressbar"
         aria-label={`Status: ${PERMIT_STATUS_APPEARANCES[status].label}`}
-        style={styles.steps}
+        style={layout.steps}
       >
         {PERMIT_STATUS_ORDER.map((step, index) => {
           const isCompleted = index < completedCount;
           return (
-            <View key={step} style={styles.step}>
+            <View key={step} style={layout.step}>
               {index < PERMIT_STATUS_ORDER.length - 1 && (
-                <View style={[styles.line, { backgroundColor: getStepColor(index + 1) }]} />
+                <View style={[layout.line, { backgroundColor: getStepColor(index + 1) }]} />
               )}
               <View
                 style={[
@@ -49,9 +57,6 @@ export function PermitStepper({ status }: { status: PermitStatus }): ReactElemen
               <AppText
                 variant={step === status ? 'captionStrong' : 'caption'}
                 color={step === status ? 'text' : 'muted'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.label}
               >
                 {PERMIT_STATUS_APPEARANCES[step].label}
               </AppText>
@@ -63,11 +68,10 @@ export function PermitStepper({ status }: { status: PermitStatus }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({
+const horizontalStyles = StyleSheet.create({
   panel: { paddingHorizontal: spacing.xs },
   steps: { flexDirection: 'row' },
   step: { flex: 1, alignItems: 'center', gap: spacing.sm },
-  label: { paddingHorizontal: 1 },
   line: {
     position: 'absolute',
     top: (MARKER_SIZE - LINE_WIDTH) / 2,
@@ -75,6 +79,27 @@ const styles = StyleSheet.create({
     width: '100%',
     height: LINE_WIDTH,
   },
+});
+
+const verticalStyles = StyleSheet.create({
+  panel: { paddingVertical: spacing.sm },
+  steps: { flexDirection: 'column' },
+  step: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MARKER_SIZE + spacing.md,
+  },
+  line: {
+    position: 'absolute',
+    top: '50%',
+    left: (MARKER_SIZE - LINE_WIDTH) / 2,
+    width: LINE_WIDTH,
+    height: '100%',
+  },
+});
+
+const styles = StyleSheet.create({
   marker: {
     alignItems: 'center',
     justifyContent: 'center',

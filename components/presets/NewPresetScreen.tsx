@@ -11,6 +11,7 @@ import { createNameSchema } from '../../utils/accountSchemas';
 import { describeAsset } from '../../utils/assetLabels';
 import { filterUnitsByKind, type DriverUnit } from '../../utils/unitAvailability';
 import { DetailHeader } from '../ui/DetailHeader';
+import { FormSkeleton } from '../ui/FormSkeleton';
 import { FormTextField } from '../ui/FormTextField';
 import { Panel } from '../ui/Panel';
 import { QueryScreen } from '../ui/QueryScreen';
@@ -79,7 +80,7 @@ function PresetForm({ units }: { units: readonly DriverUnit[] }): ReactElement {
 export function NewPresetScreen(): ReactElement {
   const query = useAllAssets();
   return (
-    <QueryScreen title={TITLE} query={query}>
+    <QueryScreen title={TITLE} query={query} skeleton={<FormSkeleton fieldCount={3} />}>
       {(units) => <PresetForm units={units} />}
     </QueryScreen>
   );

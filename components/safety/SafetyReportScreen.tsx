@@ -20,6 +20,7 @@ import { PostAccidentNotice } from './PostAccidentNotice';
 import { ReportAnswersSection } from './ReportAnswersSection';
 import { ReportOverview } from './ReportOverview';
 import { ReportPhotosSection } from './ReportPhotosSection';
+import { ReportSkeleton } from './ReportSkeleton';
 
 function ReviewBar({ reportId }: { reportId: string }): ReactElement {
   const { mutateAsync, isPending, error } = useReviewReport(reportId);
@@ -52,7 +53,7 @@ export function SafetyReportScreen(): ReactElement {
   const timeZone = useCompanyTimeZone();
 
   return (
-    <QueryScreen title="Safety report" query={query}>
+    <QueryScreen title="Safety report" query={query} skeleton={<ReportSkeleton />}>
       {(report) => (
         <ScreenContainer
           header={

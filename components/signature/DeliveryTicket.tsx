@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { JobDetail } from '../../services/api/generated';
+import type { WaybillJobFields } from '../../services/queue/listJobWaybills';
 import { AppIcon } from '../ui/AppIcon';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -10,19 +10,19 @@ import { LabelValueRow } from '../ui/LabelValueRow';
 import { PressableArea } from '../ui/PressableArea';
 import { ReceiptCard } from '../ui/ReceiptCard';
 
-function FullTicket({ job }: { job: JobDetail }): ReactElement {
+function FullTicket({ job }: { job: WaybillJobFields }): ReactElement {
   return (
     <ReceiptCard title={`Delivery ticket #${job.ticketNumber}`}>
       <LabelValueRow label="Customer" value={job.customer} />
       <LabelValueRow label="Load" value={job.loadDesc} />
       <LabelValueRow label="Delivered to" value={job.dropoff} />
-      {job.poNumber !== null && <LabelValueRow label="AFE / PO" value={job.poNumber} />}
+      {job.poNumber ? <LabelValueRow label="AFE / PO" value={job.poNumber} /> : null}
     </ReceiptCard>
   );
 }
 
 /** What the signer signs for. Where it does not fit above the pad, it is one line that opens it. */
-export function DeliveryTicket({ job }: { job: JobDetail }): ReactElement {
+export function DeliveryTicket({ job }: { job: WaybillJobFields }): ReactElement {
   const [availableHeight, setAvailableHeight] = useState(Infinity);
   const [fullHeight, setFullHeight] = useState(0);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

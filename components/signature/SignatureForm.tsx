@@ -9,7 +9,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useQueuedAppearance } from '../../hooks/useQueuedAppearance';
 import { useServices } from '../../hooks/useServices';
-import type { JobDetail } from '../../services/api/generated';
+import type { WaybillJobFields } from '../../services/queue/listJobWaybills';
 import { MAX_NAME_LENGTH } from '../../services/api/generated/rules';
 import { findSignatureProblems, type SignatureProblem, type Stroke } from '../../utils/signatures';
 import { collapseWhitespace } from '../../utils/text';
@@ -39,7 +39,7 @@ function getSignatureStatus(strokes: Stroke[], [problem]: SignatureProblem[]): S
 }
 
 interface SignatureFormProps {
-  job: JobDetail;
+  job: WaybillJobFields;
   waybillClientId: string;
 }
 

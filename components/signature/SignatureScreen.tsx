@@ -2,14 +2,14 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useJobWaybills } from '../../hooks/useJobWaybills';
-import type { JobDetail } from '../../services/api/generated';
+import type { WaybillJobFields } from '../../services/queue/listJobWaybills';
 import { DetailHeader } from '../ui/DetailHeader';
 import { EmptyView } from '../ui/EmptyView';
 import { ScreenContainer } from '../ui/ScreenContainer';
 import { SignableJobGate } from '../waybill/SignableJobGate';
 import { SIGNATURE_TITLE, SignatureStep } from './SignatureStep';
 
-function UnsignedWaybill({ job }: { job: JobDetail }): ReactElement {
+function UnsignedWaybill({ job }: { job: WaybillJobFields }): ReactElement {
   const router = useRouter();
   const { unsignedWaybill } = useJobWaybills(job);
   // Submit signs the waybill at once, and the form stays while the screen slides away.

@@ -1,8 +1,7 @@
 import { Stack, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { JobDetail } from '../../services/api/generated';
-import type { JobWaybill } from '../../services/queue/listJobWaybills';
+import type { JobWaybill, WaybillJobFields } from '../../services/queue/listJobWaybills';
 import { formatCount } from '../../utils/text';
 import { DetailHeader } from '../ui/DetailHeader';
 import { IconButton } from '../ui/IconButton';
@@ -15,7 +14,7 @@ export const SIGNATURE_TITLE = 'Get signature';
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
 interface SignatureStepProps {
-  job: JobDetail;
+  job: WaybillJobFields;
   waybill: Pick<JobWaybill, 'clientId' | 'photos'>;
 }
 

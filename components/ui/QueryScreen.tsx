@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { DetailHeader } from './DetailHeader';
 import { hasUsableData, QueryView, type QueryState } from './QueryView';
@@ -8,6 +8,7 @@ interface QueryScreenProps<Data> {
   /** The header's title until the data has loaded. */
   title: string;
   query: QueryState<Data>;
+  skeleton?: ReactNode;
   children: (data: Data) => ReactElement;
 }
 
@@ -15,13 +16,16 @@ interface QueryScreenProps<Data> {
 export function QueryScreen<Data>({
   title,
   query,
+  skeleton,
   children,
 }: QueryScreenProps<Data>): ReactElement {
   return hasUsableData(query) ? (
     children(query.data)
   ) : (
     <ScreenContainer header={<DetailHeader title={title} />}>
-      <QueryView query={query}>{children}</QueryView>
+      <QueryView query={query} skeleton={skeleton}>
+        {children}
+      </QueryView>
     </ScreenContainer>
   );
 }

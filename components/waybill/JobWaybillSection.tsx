@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { useJobWaybills } from '../../hooks/useJobWaybills';
 import { useWaybillDraft } from '../../hooks/useQueue';
-import type { JobDetail } from '../../services/api/generated';
 import type { JobWithQueue } from '../../services/queue/applyQueuedItems';
+import type { WaybillJobFields } from '../../services/queue/listJobWaybills';
 import { formatCount } from '../../utils/text';
 import { ActionButton } from '../ui/ActionButton';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -11,7 +11,11 @@ import { UnsentPhotosCard } from './UnsentPhotosCard';
 import { WaybillDraftCard } from './WaybillDraftCard';
 import { WaybillReceipt } from './WaybillReceipt';
 
-export function JobWaybillSection({ job }: { job: JobWithQueue<JobDetail> }): ReactElement | null {
+export function JobWaybillSection({
+  job,
+}: {
+  job: JobWithQueue<WaybillJobFields>;
+}): ReactElement | null {
   const [areEarlierVisible, setAreEarlierVisible] = useState(false);
   const [newestWaybill, ...earlierWaybills] = [...useJobWaybills(job).waybills].reverse();
   const draft = useWaybillDraft(job.id);

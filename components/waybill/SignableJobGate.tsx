@@ -1,28 +1,27 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { useJob } from '../../hooks/useJobs';
-import { useJobWithQueue } from '../../hooks/useQueue';
-import type { JobDetail } from '../../services/api/generated';
+import { useLatestJob } from '../../hooks/useLatestJob';
+import type { WaybillJobFields } from '../../services/queue/listJobWaybills';
 import { DetailHeader } from '../ui/DetailHeader';
-import { hasUsableData, QueryView } from '../ui/QueryView';
+import { QueryView } from '../ui/QueryView';
 import { ScreenContainer } from '../ui/ScreenContainer';
 import { UnavailableView } from '../ui/UnavailableView';
 
 interface SignableJobGateProps {
   title: string;
-  children: (job: JobDetail) => ReactElement;
+  children: (job: WaybillJobFields) => ReactElement;
 }
 
 /** Renders `children` with the route's job if it takes a waybill, and otherwise says why not. */
 export function SignableJobGate({ title, children }: SignableJobGateProps): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useJob(id);
-  const job = useJobWithQueue(query.data, query.dataUpdatedAt);
+  const { query, detail, summary } = useLatestJob(id);
+  const job = detail ?? summary;
   // Once open, the screen stays open: a change at the office must not discard a signature halfway.
   // If the server then refuses it, the queue keeps it with the reason.
-  const [jobAtOpening, setJobAtOpening] = useState<JobDetail>();
-  if (!jobAtOpening && hasUsableData(query) && job?.allowedActions.includes('sign')) {
+  const [jobAtOpening, setJobAtOpening] = useState<WaybillJobFields>();
+  if (!jobAtOpening && job?.allowedActions.includes('sign')) {
     setJobAtOpening(job);
   }
 

@@ -5,7 +5,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useJobWaybills } from '../../hooks/useJobWaybills';
 import { useWaybillDraft } from '../../hooks/useQueue';
 import { useStores } from '../../hooks/useStores';
-import type { JobDetail } from '../../services/api/generated';
+import type { WaybillJobFields } from '../../services/queue/listJobWaybills';
 import {
   MAX_WAYBILL_PHOTO_COUNT,
   WAYBILL_PHOTO_SOFT_CAP,
@@ -21,13 +21,13 @@ const FIRST_HINT = 'Lay each page flat and fill the frame.\nOne photo per page.'
 const RETAKE_HINT = 'This starts a new waybill.\nPhotograph every page again.';
 const SOFT_CAP_WARNING = `More than ${WAYBILL_PHOTO_SOFT_CAP} photos will be slow to send.`;
 
-function WaybillCamera({ job }: { job: JobDetail }): ReactElement {
+function WaybillCamera({ job }: { job: WaybillJobFields }): ReactElement {
   const { waybillDrafts } = useStores();
   const goBack = useGoBack();
   const draft = useWaybillDraft(job.id);
   const photos = draft?.photos ?? [];
   const [savedDraft, setSavedDraft] = useState<WaybillDraft>();
-  const { waybills } = useJobWaybills(job);
+  const isRetake = useJobWaybills(job).waybills.length > 0 || job.status === 'rejected';
 
   function saveWaybill(): void {
     try {
@@ -46,7 +46,7 @@ function WaybillCamera({ job }: { job: JobDetail }): ReactElement {
     <PhotoCamera
       title={TITLE}
       subtitle={`#${job.ticketNumber}`}
-      hint={waybills.length > 0 ? RETAKE_HINT : FIRST_HINT}
+      hint={isRetake ? RETAKE_HINT : FIRST_HINT}
       warning={photos.length > WAYBILL_PHOTO_SOFT_CAP ? SOFT_CAP_WARNING : undefined}
       photos={photos}
       maxPhotoCount={MAX_WAYBILL_PHOTO_COUNT}

@@ -1,6 +1,10 @@
+import type { JobCardFields } from '../../utils/jobLabels';
 import type { Stroke } from '../../utils/signatures';
 import type { JobDetail, PhotoResponse, WaybillResponse } from '../api/generated';
 import { filterItemsByKind, type QueuedPhoto, type QueueItem } from './queueItem';
+
+/** A job's detail or, when that is not saved, its summary. */
+export type WaybillJobFields = JobCardFields & Partial<Pick<JobDetail, 'poNumber' | 'waybills'>>;
 
 /** A waybill as far as the server and this phone know it together. */
 export interface JobWaybill {
@@ -31,12 +35,9 @@ function convertStoredWaybill(waybill: WaybillResponse): JobWaybill {
 }
 
 /** Merges a job's stored waybills with its queued waybills and signatures, oldest first. */
-export function listJobWaybills(
-  job: Pick<JobDetail, 'id' | 'waybills'>,
-  items: readonly QueueItem[],
-): JobWaybill[] {
+export function listJobWaybills(job: WaybillJobFields, items: readonly QueueItem[]): JobWaybill[] {
   const waybills = new Map(
-    job.waybills.map((waybill) => [waybill.clientId, convertStoredWaybill(waybill)]),
+    job.waybills?.map((waybill) => [waybill.clientId, convertStoredWaybill(waybill)]),
   );
 
   for (const item of filterItemsByKind(items, 'waybill').filter(

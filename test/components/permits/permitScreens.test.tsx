@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createFakePickers } from '../../../dev/standIns/fakePickers';
 import type { PermitResponse } from '../../../services/api/generated';
@@ -217,4 +218,24 @@ test('a load measured oversize is checked against the blanket before its permit 
   });
 
   expect(await screen.findByText(/^Does not cover this load/)).toBeOnTheScreen();
+});
+
+describe('the status steps', () => {
+  const originalWindow = Dimensions.get('window');
+
+  afterAll(() => Dimensions.set({ window: originalWindow }));
+
+  test.each([
+    [360, 1, 'row'],
+    [390, 1.3, 'column'],
+  ] as const)(
+    'at width %d and font scale %d form a %s',
+    async (width, fontScale, flexDirection) => {
+      Dimensions.set({ window: { ...originalWindow, width, fontScale } });
+
+      await renderPermit({ status: 'submitted' });
+
+      expect(await screen.findByLabelText('Status: Submitted')).toHaveStyle({ flexDirection });
+    },
+  );
 });

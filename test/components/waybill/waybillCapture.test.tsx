@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createFakeCamera } from '../../../dev/standIns/fakeCamera';
 import { ACCESS_TOKEN_LIFETIME_SECONDS } from '../../support/accounts';
@@ -17,6 +18,7 @@ import {
   storePhotos,
 } from '../../support/queue';
 import { renderTestApp } from '../../support/renderApp';
+import { drawSignature } from '../../support/screenActions';
 
 const JOB = buildJobDetail({ status: 'in_progress', allowedActions: ['sign'], rate: null });
 
@@ -149,15 +151,7 @@ describe('the signature', () => {
     const app = await createOfflineApp();
     const waybill = await enqueueWaybill(app);
     await renderTestApp(app, '/jobs/job-1/signature');
-    const pad = await screen.findByLabelText('Signature pad');
-    await fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 320, height: 200 } } });
-    for (const pageY of [40, 80]) {
-      const touch = { identifier: 0, pageX: 0, pageY, locationX: 0, locationY: pageY };
-      await fireEvent(pad, 'responderGrant', { nativeEvent: touch });
-      for (let pageX = 10; pageX < 150; pageX += 10) {
-        await fireEvent(pad, 'responderMove', { nativeEvent: { touches: [{ ...touch, pageX }] } });
-      }
-    }
+    await drawSignature();
     return { app, waybill };
   }
 
@@ -186,6 +180,34 @@ describe('the signature', () => {
     await reconnectAfterReassignment(app);
 
     expect(screen.getByText('Type the signer’s name')).toBeOnTheScreen();
+  });
+});
+
+describe('the back swipe', () => {
+  function isBackSwipeEnabled() {
+    const nativeScreens = screen.container.queryAll(({ type }) => type === 'RNSScreen');
+    return nativeScreens.at(-1)!.props.gestureEnabled !== false;
+  }
+
+  it('is off on the signature route', async () => {
+    const app = await createOfflineApp();
+    await enqueueWaybill(app);
+
+    await renderTestApp(app, '/jobs/job-1/signature');
+
+    await screen.findByLabelText('Signature pad');
+    expect(isBackSwipeEnabled()).toBe(false);
+  });
+
+  it('turns off when the camera leads to the signature', async () => {
+    await renderTestApp(await createOfflineApp(), '/jobs/job-1/waybill');
+    await pressButton('Take photo');
+    expect(isBackSwipeEnabled()).toBe(Platform.OS === 'ios');
+
+    await pressButton('Save');
+
+    await screen.findByLabelText('Signature pad');
+    expect(isBackSwipeEnabled()).toBe(false);
   });
 });
 
