@@ -76,6 +76,9 @@ test('Profile', async ({ openPhone }) => {
   const page = await openPhone(SAMPLE_ACCOUNTS.driver, '/profile');
   await expect(page.getByText('Upload queue')).toBeVisible();
   await captureVariants(page, 'profile/profile');
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'profile/sign-out');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Delete account');
   await captureScreen(page, 'profile/delete-account');
   await page.goto('/profile/edit');
@@ -87,6 +90,9 @@ test('Profile', async ({ openPhone }) => {
   await page.goto('/company/edit');
   await expect(page.getByText('No longer available')).toBeVisible();
   await captureScreen(page, 'profile/forbidden-link');
+  await page.goto('/no-such-screen');
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await captureScreen(page, 'profile/unknown-link');
 });
 
 test('Company', async ({ openPhone }) => {
@@ -112,11 +118,20 @@ test('Company', async ({ openPhone }) => {
   await pressButton(page, 'Edit company');
   await expect(page.getByLabel('Company name')).toBeVisible();
   await captureScreen(page, 'company/edit');
+  await pressButton(page, 'Go back');
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'company/company-offline');
 });
 
 test('Company while its people load and after they fail to', async ({ company, openPhone }) => {
   const page = await openPhone(company.admin);
   await captureLoadingAndError(page, 'company/company', { appPath: '/company', apiPath: '/users' });
+
+  const appPath = `/company/people/${crypto.randomUUID()}`;
+  await captureLoadingAndError(page, 'company/person', { appPath, apiPath: '/users' });
+  await pressButton(page, 'Retry');
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await captureScreen(page, 'company/person-unavailable');
 });
 
 test('Company and Profile with long names', async ({ openPhone }) => {

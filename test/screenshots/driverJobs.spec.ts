@@ -1,5 +1,6 @@
-import { acceptJob, submitWaybill, callApi } from '../e2e/support/api';
+import { acceptJob, submitWaybill, callApi, createJob } from '../e2e/support/api';
 import { setAirplaneMode, signInAs, updateDeviceSettings } from '../e2e/support/deviceControls';
+import { API_URL } from '../e2e/support/environment';
 import { expect, test } from '../e2e/support/fixtures';
 import { createJobInProgress } from '../e2e/support/jobsInProgress';
 import { captureAndSignWaybill, takePhotos } from '../e2e/support/waybills';
@@ -11,6 +12,9 @@ test('jobs and presets of the sample driver', async ({ openPhone }) => {
   const phone = await openPhone(SAMPLE_ACCOUNTS.driver, '/presets');
   await phone.getByRole('button', { name: 'Delete' }).first().waitFor();
   await captureScreen(phone, 'driver/presets');
+  await setAirplaneMode(phone, true);
+  await captureScreen(phone, 'driver/presets-offline');
+  await setAirplaneMode(phone, false);
   await phone.getByRole('button', { name: 'Delete' }).first().click();
   await captureScreen(phone, 'driver/presets-delete');
 
@@ -31,6 +35,7 @@ test('a new driver', async ({ company, openPhone }) => {
   await expect(phone.getByText('No presets yet')).toBeVisible();
   await captureScreen(phone, 'driver/presets-empty');
   await phone.getByRole('button', { name: 'Add preset' }).click();
+  await captureScreen(phone, 'driver/preset-new');
   await phone.getByRole('button', { name: 'Save preset' }).click();
   await captureScreen(phone, 'driver/preset-new-invalid');
 });
@@ -66,6 +71,30 @@ test('work that has not reached the office', async ({ company, openPhone }) => {
   await phone.getByRole('button', { name: 'Capture waybill' }).click();
   await captureAndSignWaybill(phone);
   await captureScreen(phone, 'driver/jobs-signed-offline');
+});
+
+test('jobs whose details did not arrive', async ({ company, openPhone }) => {
+  const returnedJob = await createJobInProgress(company);
+  await submitWaybill(company.driver, returnedJob.id);
+  await callApi(company.office, 'POST', `/jobs/${returnedJob.id}/reject`, {
+    reason: 'Page 2 is blurry',
+  });
+  await createJob(company.office, { driverId: company.driver.id });
+  const phone = await openPhone();
+  await updateDeviceSettings(phone, { notificationPermission: 'denied' });
+  await phone.route(`${API_URL}/jobs/*`, (route) => route.abort());
+  await signInAs(phone, company.driver);
+  await expect(phone.getByText('NEXT JOB')).toBeVisible();
+  await setAirplaneMode(phone, true);
+
+  await phone.getByRole('button', { name: 'Accept job' }).click();
+  await expect(phone.getByText('Only part of this job is saved')).toBeVisible();
+  await captureScreen(phone, 'driver/job-partial-assigned');
+
+  await phone.getByRole('button', { name: 'Go back' }).click();
+  await phone.getByText('Page 2 is blurry').click();
+  await expect(phone.getByRole('button', { name: 'Redo waybill' })).toBeVisible();
+  await captureVariants(phone, 'driver/job-partial-returned');
 });
 
 test('a job with long names', async ({ openPhone }) => {

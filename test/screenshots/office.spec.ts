@@ -135,10 +135,14 @@ test('Job detail after a colleague’s change', async ({ company, openPhone }) =
   await captureScreen(page, 'office/job-cancelled');
 });
 
-test('Job detail for a driver', async ({ openPhone }) => {
+test('Job detail and history for a driver', async ({ openPhone }) => {
   const page = await openPhone(SAMPLE_ACCOUNTS.driver);
   await openJob(page, 'Generator', /Generator house · In progress/);
   await captureScreen(page, 'office/job-for-driver');
+
+  await page.goto('/history');
+  await expect(page.getByRole('button', { name: /^#\d+.*Approved/ }).first()).toBeVisible();
+  await captureScreen(page, 'driver/history');
 });
 
 test('job form', async ({ openPhone }) => {

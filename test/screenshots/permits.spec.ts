@@ -47,6 +47,16 @@ test('Permit detail', async ({ openPhone }) => {
   await captureScreen(page, 'permits/detail-block');
 });
 
+test('Permit detail with no signal, and with no room for its steps', async ({ openPhone }) => {
+  const page = await openPhone(SAMPLE_ACCOUNTS.office, await findPermitPath('status=submitted'));
+  await expect(page.getByText('Paperwork')).toBeVisible();
+  await setAirplaneMode(page, true);
+  await captureVariants(page, 'permits/detail-offline');
+  // A browser has no font scale. A narrow window gives the layout that large text does.
+  await page.setViewportSize({ width: 300, height: 650 });
+  await captureScreen(page, 'permits/detail-narrow');
+});
+
 for (const [name, query] of [
   ['blocked', 'status=blocked'],
   ['not-covered', 'search=Suction tank'],

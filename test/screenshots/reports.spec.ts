@@ -87,4 +87,8 @@ test('Fleet import', async ({ company, openPhone }) => {
   );
   await expect(page.getByText('1 unit ready to add')).toBeVisible();
   await captureScreen(page, 'fleet-import/preview-problems');
+
+  await setAirplaneMode(page, true);
+  await page.getByRole('button', { name: 'Add 1 unit' }).click();
+  await captureScreen(page, 'fleet-import/preview-offline');
 });

@@ -41,6 +41,14 @@ test('report form', async ({ openPhone }) => {
   await captureReportPhotos(page, 4);
   await captureVariants(page, 'safety/form-photos');
 
+  await page.getByRole('button', { name: 'Take photos with the camera' }).click();
+  await captureScreen(page, 'safety/camera');
+  await updateDeviceSettings(page, { cameraPermission: 'denied' });
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await captureScreen(page, 'safety/camera-permission-denied');
+  await updateDeviceSettings(page, { cameraPermission: 'granted' });
+  await page.getByRole('button', { name: 'Done' }).click();
+
   await page.getByRole('button', { name: 'Go back' }).click();
   await captureScreen(page, 'safety/tab-draft');
 
@@ -67,6 +75,11 @@ test('office list and detail', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Go back' }).click();
   await page.getByRole('button', { name: 'L-08' }).click();
   await captureScreen(page, 'safety/detail-out-of-service');
+
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'safety/list-offline');
+  await setAirplaneMode(page, false);
 
   const reportPath = `/safety-reports/${randomUUID()}`;
   await captureLoadingAndError(page, 'safety/detail', { appPath: reportPath, apiPath: reportPath });

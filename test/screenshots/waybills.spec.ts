@@ -37,7 +37,7 @@ test('waybill camera past the soft cap', async ({ company, openPhone }) => {
   await captureScreen(page, 'waybills/camera-soft-cap');
 });
 
-test('waybill camera without a job in progress', async ({ company, openPhone }) => {
+test('waybill camera and signature without a job in progress', async ({ company, openPhone }) => {
   const job = await createJob(company.office, { driverId: company.driver.id });
   const page = await openPhone(company.driver, `/jobs/${job.id}/waybill`);
   await expect(page.getByText('No waybill needed right now')).toBeVisible();
@@ -45,6 +45,10 @@ test('waybill camera without a job in progress', async ({ company, openPhone }) 
 
   const apiPath = `/jobs/${crypto.randomUUID()}`;
   await captureLoadingAndError(page, 'waybills/camera', { appPath: `${apiPath}/waybill`, apiPath });
+  await captureLoadingAndError(page, 'waybills/signature', {
+    appPath: `${apiPath}/signature`,
+    apiPath,
+  });
 });
 
 test('signature and receipt', async ({ company, openPhone }) => {
