@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import logging
 import shutil
 import sys
 from contextlib import suppress
@@ -12,12 +13,13 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy import make_url, select
 
-from dev.clock_router import create_clock_router
+from dev.clock_router import CLOCK_PATH, create_clock_router
 from dev.databases import drop_database, prepare_database
 from dev.sample_company import load_sample_company
 from dev.settings import get_variable, load_dev_settings
 from dev.stand_ins import AdjustableClock
 from winchline.accounts.models import Company
+from winchline.core import request_log
 from winchline.core.settings import Settings
 from winchline.main import create_app
 
@@ -36,10 +38,16 @@ def prepare_storage(settings: Settings, *, should_reset: bool) -> None:
         )
 
 
+def should_log_request(record: logging.LogRecord) -> bool:
+    """The worker reads the clock every few seconds, which would bury the printed emails."""
+    return f"GET {CLOCK_PATH} " not in record.getMessage()
+
+
 def create_dev_app(settings: Settings) -> FastAPI:
     clock = AdjustableClock()
     app = create_app(settings, clock=clock)
     app.include_router(create_clock_router(clock))
+    request_log.logger.addFilter(should_log_request)
     # The app's dev entry runs in a browser on another port. Phones send no Origin.
     app.add_middleware(
         CORSMiddleware,

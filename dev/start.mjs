@@ -1,11 +1,22 @@
+// @ts-check
 /** `npm run dev`: starts the API, the Celery worker and the dev entry, and ends them together. */
 import { concurrently } from 'concurrently';
 import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+
+if (existsSync('.env')) {
+  process.loadEnvFile();
+}
 
 const apiUrl = `http://localhost:${process.env.API_PORT ?? '8000'}`;
 const appPort = process.env.APP_PORT ?? '8081';
 
-function requirePrerequisite(checkCommand: string, failureMessage: string): void {
+/**
+ * @param {string} checkCommand
+ * @param {string} failureMessage
+ * @returns {void}
+ */
+function requirePrerequisite(checkCommand, failureMessage) {
   if (spawnSync(checkCommand, { shell: true, stdio: 'ignore' }).status !== 0) {
     console.error(failureMessage);
     process.exit(1);
