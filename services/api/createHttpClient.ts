@@ -1,17 +1,11 @@
 import { create, type AxiosAdapter, type AxiosResponse } from 'axios';
 
 import { ApiError } from './apiError';
+import { createSendBufferEstimator } from './createSendBufferEstimator';
 import { parseResponse } from './parseResponse';
 import type { ApiClient, ApiRequest } from './sendRequest';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
-const MAX_SEND_BUFFER_BYTES = 1024 * 1024;
-const MIN_UPLOAD_BYTES_PER_MS = 8;
-
-/** A phone reports bytes as uploaded once they are in its send buffer, which can hold a photo. */
-function getSendBufferDelayMs(uploadedBytes: number): number {
-  return Math.min(uploadedBytes, MAX_SEND_BUFFER_BYTES) / MIN_UPLOAD_BYTES_PER_MS;
-}
 
 function isFileTransfer(request: ApiRequest): boolean {
   return request.data instanceof FormData || request.responseType === 'arraybuffer';
@@ -40,10 +34,11 @@ export function createHttpClient(apiUrl: string, adapter: AxiosAdapter): ApiClie
       clearTimeout(timer);
       timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS + extraDelayMs);
     };
+    const estimateDrainTimeMs = createSendBufferEstimator();
     const progressListeners: ApiRequest = {
       onDownloadProgress: () => restartTimer(0),
       onUploadProgress: (event) => {
-        restartTimer(getSendBufferDelayMs(event.loaded));
+        restartTimer(estimateDrainTimeMs(event.loaded));
         request.onUploadProgress?.(event);
       },
     };

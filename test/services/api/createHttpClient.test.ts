@@ -128,6 +128,17 @@ test('a 600 kB photo in the send buffer has time to leave at 10 kB/s', async () 
   expect(onError).not.toHaveBeenCalled();
 });
 
+test('an upload with steady progress times out soon after it stalls', async () => {
+  const { onError, reportProgress } = await startStalledRequest({ data: new FormData() });
+  for (let uploadedBytes = 10_000; uploadedBytes <= 400_000; uploadedBytes += 10_000) {
+    reportProgress(uploadedBytes);
+  }
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ kind: 'timeout' }));
+});
+
 test('an upload times out once its progress stops', async () => {
   const { onError, reportProgress } = await startStalledRequest({ data: new FormData() });
   reportProgress();
