@@ -25,7 +25,7 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
-  workerIdleMemoryLimit: '1500MB',
+  workerIdleMemoryLimit: '700MB',
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),
     // Only screens and device adapters can differ between the platforms.

@@ -17,8 +17,8 @@ import { FleetMap, type FleetViewProps } from './FleetMap';
 
 const SKELETON = (
   <>
-    <SkeletonList count={1} />
     <SkeletonBlock height={420} />
+    <SkeletonList count={1} />
   </>
 );
 

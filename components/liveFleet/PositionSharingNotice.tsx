@@ -19,12 +19,12 @@ export function PositionSharingNotice(): ReactElement | null {
     return isOnline ? (
       <FlagStrip tone="info" icon="navigate" label="Dispatch sees your position on this job" />
     ) : (
-      <FlagStrip tone="neutral" icon="navigate" label="Dispatch can’t see you with no signal" />
+      <FlagStrip tone="warning" icon="navigate" label="Dispatch can’t see you with no signal" />
     );
   }
   return (
     <FlagStrip
-      tone="neutral"
+      tone="warning"
       icon="location"
       label="Location is off. Dispatch can’t see where you are."
       action={
