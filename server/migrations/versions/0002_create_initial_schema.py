@@ -52,7 +52,7 @@ def upgrade() -> None:
         ),
         sa.Column("unit_number", sa.Text(), nullable=False),
         sa.Column(
-            "sort_key",
+            "sort_text",
             sa.Text(),
             sa.Computed(
                 "REGEXP_REPLACE((REGEXP_REPLACE(lower(unit_number), '(?<![0-9])(?=[0-9])', '0000000', 'g')), '(?<![0-9])0*(?=[0-9]{8})', '', 'g')",

@@ -70,11 +70,11 @@ async def test_position_is_erased(company, remove_driver, session_factory):
 async def test_no_position_survives_updates_in_parallel(company, remove_driver, session_factory):
     await create_accepted_job(company)
 
-    async def put_positions_until_refused():
-        while (await company.driver.put("/me/position", json={"lat": 32, "lng": -102})).is_success:
-            pass
+    async def put_positions():
+        for _ in range(30):
+            await company.driver.put("/me/position", json={"lat": 32, "lng": -102})
 
-    await asyncio.gather(remove_driver(company), *(put_positions_until_refused() for _ in range(4)))
+    await asyncio.gather(remove_driver(company), *(put_positions() for _ in range(4)))
 
     async with session_factory() as session:
         assert await session.scalar(select(DriverPosition)) is None

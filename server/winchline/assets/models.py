@@ -9,7 +9,7 @@ from winchline.core.database import Base, UuidPrimaryKey
 from winchline.core.foreign_keys import build_company_foreign_key
 
 # Pads each number to eight digits, so that T-2 sorts before T-10.
-_SORT_KEY = (
+_SORT_TEXT = (
     func.lower(column("unit_number"), type_=Text)
     .regexp_replace("(?<![0-9])(?=[0-9])", "0000000", flags="g")
     .regexp_replace("(?<![0-9])0*(?=[0-9]{8})", "", flags="g")
@@ -33,7 +33,7 @@ class Asset(Base):
     client_id: Mapped[UUID | None]
     type: Mapped[AssetType]
     unit_number: Mapped[str]
-    sort_key: Mapped[str] = mapped_column(Computed(_SORT_KEY, persisted=True), deferred=True)
+    sort_text: Mapped[str] = mapped_column(Computed(_SORT_TEXT, persisted=True), deferred=True)
     length_ft: Mapped[float]
     width_ft: Mapped[float]
     # The deck height of a trailer or float.

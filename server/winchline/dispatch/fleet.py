@@ -49,7 +49,7 @@ _STATUS = case(
 )
 _SORT_COLUMNS = (
     build_enum_index(Asset.type, AssetType).label("type_index"),
-    Asset.sort_key,
+    Asset.sort_text,
     func.lower(Asset.unit_number, type_=Asset.unit_number.type).label("unit_key"),
 )
 

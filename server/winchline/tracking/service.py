@@ -40,14 +40,14 @@ async def _publish_drivers(
 async def update_position(
     session: AsyncSession, driver: Member, request: PositionRequest, *, now: datetime
 ) -> None:
-    # FOR SHARE waits for a request that is ending the job or removing the driver, so that no
-    # position follows its deletion.
+    # The lock waits for a request that is ending the job or removing the driver, so that no
+    # position follows its deletion. With FOR SHARE, overlapping updates could starve that request.
     jobs = (
         _select_job_ids_in_progress([driver.id])
         .join(User, User.id == Job.driver_id)
         .where(IS_ACTIVE_DRIVER)
         .order_by(Job.id)
-        .with_for_update(read=True)
+        .with_for_update(key_share=True)
     )
     if await session.scalar(jobs) is None:
         raise NoJobInProgressError(f"driver_id={driver.id} has no job with status=in_progress")
